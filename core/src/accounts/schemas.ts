@@ -1,0 +1,28 @@
+import * as z from 'zod';
+
+export const userSchema = z.object({
+  id: z.string(),
+  email: z.string(),
+  name: z.string(),
+  timeZone: z.string(),
+  createdAt: z.string(),
+});
+
+export const signInCodeSchema = z
+  .string()
+  .overwrite(code => code.replace(/[\s-]/g, ''))
+  .regex(/^\d{6}$/, 'Enter the six-digit code.');
+
+export const sessionGrantSchema = z.object({
+  sessionToken: z.string(),
+  /** Absent when the client asked for an HttpOnly cookie instead. */
+  refreshToken: z.string().optional(),
+  user: userSchema,
+});
+
+export type User = z.infer<typeof userSchema>;
+export type SessionGrant = z.infer<typeof sessionGrantSchema>;
+
+export function getUserName(user: Pick<User, 'name' | 'email'>): string {
+  return user.name || user.email;
+}

@@ -1,0 +1,1 @@
+export const QUEUEABLE_DESIGN_OPERATIONS = [];
