@@ -1,0 +1,28 @@
+import type { EmailContent } from '../../platform/mail/renderEmail';
+
+export function buildSignInCodeEmail({ code }: { code: string }): EmailContent {
+  return {
+    subject: `${code} is your Worksprig sign-in code`,
+    heading: 'Your sign-in code',
+    paragraphs: [
+      'Enter this code in Worksprig. It works once, for ten minutes.',
+    ],
+    code,
+    footnote: 'If you didn’t ask for it, you can ignore this email.',
+  };
+}
+
+export function buildSignUpInvitationEmail({
+  appUrl,
+}: {
+  appUrl: string;
+}): EmailContent {
+  return {
+    subject: 'You’re invited to Worksprig',
+    heading: 'Welcome to Worksprig',
+    paragraphs: [
+      'Sign in with this email address to create your account and name your workspace.',
+    ],
+    actions: [{ label: 'Open Worksprig', url: appUrl }],
+  };
+}

@@ -1,0 +1,62 @@
+import type { PageInput } from '@worksprig/core/common';
+import type { ContactFilter } from '@worksprig/core/contacts';
+import { count, sql } from 'drizzle-orm';
+import type { WorkspaceContext } from '../../platform/context';
+import { queryNewestRows } from '../../platform/database/paging';
+import {
+  matchRecord,
+  matchWorkspace,
+  requireRow,
+} from '../../platform/database/queries';
+import { buildSelectionCondition } from './selection';
+import { contacts, type ContactRow } from './tables';
+
+export async function getContact(
+  context: WorkspaceContext,
+  { id }: { id: string },
+): Promise<ContactRow> {
+  return requireRow(
+    await context.db
+      .select()
+      .from(contacts)
+      .where(matchRecord(context, contacts, id)),
+    'contact',
+  );
+}
+
+export async function listContacts(
+  context: WorkspaceContext,
+  input: ContactFilter & PageInput,
+) {
+  return queryNewestRows(
+    context.db,
+    contacts,
+    await buildSelectionCondition(context, input),
+    input,
+  );
+}
+
+export async function countContacts(
+  context: WorkspaceContext,
+  filter: ContactFilter,
+) {
+  const rows = await context.db
+    .select({
+      total: count(),
+      optedIn:
+        sql`count(*) filter (where ${contacts.consent} = 'opted_in')`.mapWith(
+          Number,
+        ),
+    })
+    .from(contacts)
+    .where(await buildSelectionCondition(context, filter));
+  return requireRow(rows, 'count');
+}
+
+export async function listContactTags(context: WorkspaceContext) {
+  const { rows } = await context.db.execute<{ tag: string; count: number }>(sql`
+    select tag, count(*)::int as count
+    from (select unnest(${contacts.tags}) as tag from ${contacts} where ${matchWorkspace(context, contacts)}) as tags
+    group by tag order by count desc, tag limit 1000`);
+  return { items: rows };
+}

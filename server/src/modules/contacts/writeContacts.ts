@@ -1,0 +1,129 @@
+import type { ParsedInput } from '@worksprig/core/common';
+import {
+  buildContactSearchText,
+  type ContactFields,
+} from '@worksprig/core/contacts';
+import type * as operations from '@worksprig/core/contacts';
+import { eq } from 'drizzle-orm';
+import type { WorkspaceContext } from '../../platform/context';
+import {
+  mapConstraintError,
+  matchRecord,
+  matchWorkspace,
+  requireRow,
+} from '../../platform/database/queries';
+import { ConflictError } from '../../platform/errors';
+import { buildRecordValues } from '../workspaces';
+import { lockAddresses } from './addressRecords';
+import { applyRequestedConsent, inheritAddressRecord } from './consent';
+import { getContact } from './readContacts';
+import { contacts, UNIQUE_EMAIL_CONSTRAINT, type ContactRow } from './tables';
+
+const DUPLICATE_EMAIL_MESSAGE =
+  'Another contact already has this email address.';
+
+const mapDuplicateEmail = mapConstraintError(
+  UNIQUE_EMAIL_CONSTRAINT,
+  () =>
+    new ConflictError('email_taken', DUPLICATE_EMAIL_MESSAGE, {
+      errors: { email: DUPLICATE_EMAIL_MESSAGE },
+    }),
+);
+
+export async function createContact(
+  context: WorkspaceContext,
+  {
+    consent,
+    consentSource,
+    ...input
+  }: ParsedInput<typeof operations.createContact>,
+): Promise<ContactRow> {
+  const fields = {
+    ...input,
+    firstName: input.firstName ?? '',
+    lastName: input.lastName ?? '',
+    phone: input.phone || null,
+  };
+  await lockAddresses(context);
+  const rows = await context.db
+    .insert(contacts)
+    .values({
+      ...fields,
+      ...buildRecordValues(context),
+      searchText: buildContactSearchText(fields),
+    })
+    .returning()
+    .catch(mapDuplicateEmail);
+  const contact = requireRow(rows, 'contact');
+  await inheritAddressRecord(context, contact);
+  await applyRequestedConsent(context, await getContact(context, contact), {
+    consent,
+    consentSource,
+  });
+  return getContact(context, contact);
+}
+
+export async function updateContact(
+  context: WorkspaceContext,
+  {
+    id,
+    consent,
+    consentSource,
+    ...changes
+  }: ParsedInput<typeof operations.updateContact>,
+): Promise<ContactRow> {
+  await lockAddresses(context);
+  const previous = await getContact(context, { id });
+  const merged = { ...previous, ...changes };
+  await context.db
+    .update(contacts)
+    .set({
+      ...changes,
+      phone: merged.phone || null,
+      searchText: buildContactSearchText(merged),
+    })
+    .where(matchRecord(context, contacts, id))
+    .catch(mapDuplicateEmail);
+  if (merged.email !== previous.email) {
+    await inheritAddressRecord(context, merged);
+  }
+  await applyRequestedConsent(context, await getContact(context, { id }), {
+    consent,
+    consentSource,
+  });
+  return getContact(context, { id });
+}
+
+export async function deleteContact(
+  context: WorkspaceContext,
+  { id }: { id: string },
+) {
+  return requireRow(
+    await context.db
+      .delete(contacts)
+      .where(matchRecord(context, contacts, id))
+      .returning(),
+    'contact',
+  );
+}
+
+/** For guests. An existing contact keeps its name and consent. */
+export async function findOrCreateContact(
+  context: WorkspaceContext,
+  guest: Pick<ContactFields, 'email'> & { name: string },
+): Promise<ContactRow> {
+  await lockAddresses(context);
+  const [contact] = await context.db
+    .select()
+    .from(contacts)
+    .where(matchWorkspace(context, contacts, eq(contacts.email, guest.email)));
+  const [firstName, ...otherNames] = guest.name.trim().split(/\s+/);
+  return (
+    contact ??
+    createContact(context, {
+      email: guest.email,
+      firstName,
+      lastName: otherNames.join(' '),
+    })
+  );
+}

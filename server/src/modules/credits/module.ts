@@ -1,0 +1,13 @@
+import * as operations from '@worksprig/core/credits';
+import { defineHandler } from '../../platform/http/handler';
+import type { ServerModule } from '../../platform/module';
+import { getBalance, listLedgerEntries } from './ledger';
+
+export const creditsModule: ServerModule = {
+  handlers: [
+    defineHandler(operations.getCredits, async context => ({
+      balance: await getBalance(context),
+    })),
+    defineHandler(operations.listLedgerEntries, listLedgerEntries),
+  ],
+};

@@ -1,0 +1,3 @@
+import type { CpuTaskLoaders } from '../../platform/cpuPool';
+
+export const designCpuTasks: CpuTaskLoaders = {};

@@ -1,0 +1,1 @@
+export { designsModule } from './module';

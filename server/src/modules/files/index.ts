@@ -1,0 +1,16 @@
+export { buildPublicImageUrl, buildSignedFileUrl } from './mediaUrls';
+export { filesModule } from './module';
+export { readUpload } from './readUpload';
+export { getImages, setFileReferences } from './references';
+export {
+  buildFileDownload,
+  deleteFiles,
+  getFile,
+  getReadableFile,
+  readFileBytes,
+  setFileReaders,
+  storeFile,
+  streamFile,
+} from './storage';
+export { storeImage } from './storeImage';
+export { files, type FileRow } from './tables';

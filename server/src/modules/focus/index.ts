@@ -1,0 +1,1 @@
+export { focusModule } from './module';

@@ -1,0 +1,1 @@
+export { mailingListsModule } from './module';

@@ -1,0 +1,1 @@
+export { pressKitsModule } from './module';

@@ -1,0 +1,1 @@
+export { rotaModule } from './module';

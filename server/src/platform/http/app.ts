@@ -1,0 +1,50 @@
+import express, { type Express, type RequestHandler } from 'express';
+import helmet from 'helmet';
+import type { Context } from '../context';
+import { NotFoundError } from '../errors';
+import type { ServerModule, StopFunction } from '../module';
+import { resolveServerPath } from '../paths';
+import { createErrorHandler } from './errorHandler';
+import { registerOperations, type Authenticate } from './routes';
+
+interface HttpAppOptions {
+  modules: readonly ServerModule[];
+  authenticate: Authenticate;
+  webAppHandler?: RequestHandler;
+  onStop(stop: StopFunction): void;
+}
+
+export function createHttpApp(
+  context: Context,
+  { modules, authenticate, webAppHandler, onStop }: HttpAppOptions,
+): Express {
+  const app = express();
+  app.set('trust proxy', context.settings.TRUST_PROXY);
+  app.set('etag', false);
+  app.use(
+    helmet({
+      // Each kind of page sets its own policy, including who may frame it.
+      contentSecurityPolicy: false,
+      xFrameOptions: false,
+      // Mail clients and custom domains load our images and fonts.
+      crossOriginResourcePolicy: { policy: 'cross-origin' },
+      // A customer's domain may have subdomains that we do not serve.
+      strictTransportSecurity: { includeSubDomains: false },
+    }),
+  );
+
+  app.use('/assets', express.static(resolveServerPath('assets')));
+  for (const serverModule of modules) {
+    serverModule.registerPages?.(app, context, onStop);
+  }
+  registerOperations(app, context, authenticate);
+  if (webAppHandler) {
+    app.get(/^\/(app)?$/, (_request, response) => response.redirect('/app/'));
+    app.use('/app', webAppHandler);
+  }
+  app.use(() => {
+    throw new NotFoundError('page');
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

@@ -1,0 +1,74 @@
+import { LRUCache } from 'lru-cache';
+import { DAY_MS, formatInstant, MINUTE_MS, SECOND_MS } from './clock';
+
+// All time zone arithmetic. It reads only Intl, so the process's own zone has no effect.
+
+const formatters = new LRUCache<string, Intl.DateTimeFormat>({
+  max: 500,
+  // Constructing a formatter costs about a hundred times more than using one.
+  memoMethod: optionsJson =>
+    new Intl.DateTimeFormat('en-GB', JSON.parse(optionsJson)),
+});
+
+export function formatInZone(
+  epochMs: number,
+  timeZone: string,
+  options: Intl.DateTimeFormatOptions,
+): string {
+  return formatters
+    .memo(JSON.stringify({ ...options, timeZone }))
+    .format(epochMs);
+}
+
+export function getZoneOffsetMs(epochMs: number, timeZone: string): number {
+  const text = formatInZone(epochMs, timeZone, { timeZoneName: 'longOffset' });
+  const [, sign, hours = 0, minutes = 0, seconds = 0] =
+    /GMT(\D)(\d+):(\d+)(?::(\d+))?/.exec(text) ?? [];
+  const offsetMs =
+    (Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds)) * SECOND_MS;
+  return sign === '+' || offsetMs === 0 ? offsetMs : -offsetMs;
+}
+
+/** The wall-clock date (`YYYY-MM-DD`) and minutes after midnight at an instant. */
+export function getLocalTime(
+  epochMs: number,
+  timeZone: string,
+): { date: string; minuteOfDay: number } {
+  const wallClockMs = epochMs + getZoneOffsetMs(epochMs, timeZone);
+  const date = formatInstant(wallClockMs).slice(0, 10);
+  return { date, minuteOfDay: (wallClockMs - Date.parse(date)) / MINUTE_MS };
+}
+
+export function getLocalDate(epochMs: number, timeZone: string): string {
+  return getLocalTime(epochMs, timeZone).date;
+}
+
+/**
+ * The instant of a wall-clock time. As in RFC 5545, a repeated time resolves to its
+ * first occurrence, and a skipped time uses the offset from before the gap.
+ */
+export function resolveLocalTime(
+  date: string,
+  minuteOfDay: number,
+  timeZone: string,
+): number {
+  const wallClockMs = Date.parse(date) + minuteOfDay * MINUTE_MS;
+  const earlierOffsetMs = getZoneOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const laterOffsetMs = getZoneOffsetMs(wallClockMs + DAY_MS, timeZone);
+  if (earlierOffsetMs === laterOffsetMs) {
+    return wallClockMs - earlierOffsetMs;
+  }
+  const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
+    offsetMs => getZoneOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs,
+  );
+  return wallClockMs - (validOffsetMs ?? earlierOffsetMs);
+}
+
+export function addDays(date: string, dayCount: number): string {
+  return formatInstant(Date.parse(date) + dayCount * DAY_MS).slice(0, 10);
+}
+
+/** The first instant of `date` in `timeZone`. */
+export function getDayStart(date: string, timeZone: string): string {
+  return formatInstant(resolveLocalTime(date, 0, timeZone));
+}
