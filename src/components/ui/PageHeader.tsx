@@ -1,0 +1,64 @@
+import { useNavigation } from '@react-navigation/native';
+import { useContext, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from './IconButton';
+import { PageFrameContext } from './PageFrameContext';
+import { Text } from './Text';
+
+export interface PageHeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Shown before the title, such as an avatar. */
+  leading?: ReactNode;
+  /** Usually `IconButton`s. */
+  actions?: ReactNode;
+}
+
+export function PageHeader({
+  title,
+  subtitle,
+  leading,
+  actions,
+}: PageHeaderProps) {
+  const navigation = useNavigation();
+  const { isTopLevel } = useContext(PageFrameContext);
+  return (
+    <View
+      className={`flex-row items-center ${isTopLevel ? 'min-h-[68px] gap-4 px-4 pb-1 pt-4' : 'min-h-14 gap-1 border-b border-line py-1.5 pl-1 pr-4'}`}
+    >
+      {!isTopLevel && (
+        <IconButton
+          icon="chevron-left"
+          label="Back"
+          variant="plain"
+          onPress={navigation.goBack}
+        />
+      )}
+      {leading}
+      <View className="flex-1">
+        {title ? (
+          <Text
+            role="heading"
+            aria-level={1}
+            variant={isTopLevel ? 'title' : 'heading'}
+            numberOfLines={isTopLevel ? 2 : 1}
+          >
+            {title}
+          </Text>
+        ) : null}
+        {subtitle ? (
+          <Text
+            variant={isTopLevel ? 'small' : 'caption'}
+            tone="muted"
+            numberOfLines={1}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions && (
+        <View className="flex-row items-center gap-2">{actions}</View>
+      )}
+    </View>
+  );
+}

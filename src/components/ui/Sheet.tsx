@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
+import { ConfirmHost } from './ConfirmProvider';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  onClose(): void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A bottom sheet on a phone and a dialog on a wide window. It is open while mounted. */
+export function Sheet({ title, onClose, footer, children }: SheetProps) {
+  return (
+    <Overlay
+      label={title}
+      position={useIsWide() ? 'center' : 'bottom'}
+      onClose={onClose}
+    >
+      <View className="flex-row items-center gap-2 py-2 pl-4 pr-2">
+        <Text
+          role="heading"
+          aria-level={2}
+          variant="title"
+          numberOfLines={2}
+          className="flex-1"
+        >
+          {title}
+        </Text>
+        <IconButton
+          icon="close"
+          label="Close"
+          variant="plain"
+          onPress={onClose}
+        />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-4 px-4 pb-4 pt-1"
+      >
+        {children}
+      </ScrollView>
+      {footer && (
+        <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>
+      )}
+      <ConfirmHost />
+    </Overlay>
+  );
+}

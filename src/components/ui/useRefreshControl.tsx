@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { RefreshControl } from 'react-native';
+import { useThemeColors } from '../../theme/useThemeColors';
+
+export function useRefreshControl(
+  onRefresh: (() => Promise<unknown>) | undefined,
+) {
+  const { action } = useThemeColors();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  function refresh() {
+    setIsRefreshing(true);
+    onRefresh?.().finally(() => setIsRefreshing(false));
+  }
+
+  return (
+    onRefresh && (
+      <RefreshControl
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        tintColor={action}
+        colors={[action]}
+      />
+    )
+  );
+}

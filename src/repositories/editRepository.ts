@@ -1,0 +1,58 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { Problem } from '@worksprig/core/common';
+import type { LocalFile } from '../services/files';
+import { writeEvictingCaches } from './responseCache';
+import { buildStorageKey, listKeys, removeKeys } from './storage';
+
+const NAMESPACE = 'edit';
+
+/** The stored form of a queued write. Every later release must be able to read it. */
+export interface QueuedEdit {
+  formatVersion: 1;
+  id: string;
+  /** Replay order. */
+  sequenceNumber: number;
+  idempotencyKey: string;
+  operationName: string;
+  input: Record<string, unknown>;
+  /** Edits of one record replay in order, and stop at the first that is rejected. */
+  recordId: string;
+  /** Describes the edit to the user. */
+  label: string;
+  /** Retained files to upload first, by the file id that `input` uses. */
+  uploads: Record<string, LocalFile>;
+  createdAt: string;
+  /** Once true, the server may have applied the edit, so `input` must not change. */
+  wasSent: boolean;
+  /** The server's permanent rejection. The edit is parked until the user resolves it. */
+  problem?: Problem;
+}
+
+export function clearEdits(...scope: string[]): Promise<void> {
+  return removeKeys(buildStorageKey(NAMESPACE, ...scope));
+}
+
+export async function countEdits(...scope: string[]): Promise<number> {
+  return (await listKeys(buildStorageKey(NAMESPACE, ...scope))).length;
+}
+
+/** `scope` is the server, the user and the workspace. */
+export function createEditRepository(scope: string[]) {
+  const buildKey = (editId: string) =>
+    buildStorageKey(NAMESPACE, ...scope, editId);
+  return {
+    async list(): Promise<QueuedEdit[]> {
+      const entries = await AsyncStorage.multiGet(
+        await listKeys(buildStorageKey(NAMESPACE, ...scope)),
+      );
+      return entries
+        .flatMap(([, json]): QueuedEdit[] => (json ? [JSON.parse(json)] : []))
+        .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
+    },
+    write: (edit: QueuedEdit) =>
+      writeEvictingCaches(buildKey(edit.id), JSON.stringify(edit)),
+    remove: (editId: string) => AsyncStorage.removeItem(buildKey(editId)),
+  };
+}
+
+export type EditRepository = ReturnType<typeof createEditRepository>;

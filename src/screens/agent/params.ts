@@ -1,0 +1,3 @@
+export type AgentParams = {
+  AgentRun: { id: string };
+};

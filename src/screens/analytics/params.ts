@@ -1,0 +1,3 @@
+export type AnalyticsParams = {
+  Analytics: undefined;
+};

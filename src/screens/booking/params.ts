@@ -1,0 +1,3 @@
+export type BookingParams = {
+  BookingPages: { id?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type CalendarParams = {
+  NewEvent: { contactId?: string; start?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+import type { ScreensByDestination } from '../../navigation/defineScreen';
+
+export const calendarScreens: ScreensByDestination = {};

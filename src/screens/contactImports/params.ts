@@ -1,0 +1,3 @@
+export type ContactImportsParams = {
+  NewContactImport: undefined;
+};

@@ -1,0 +1,3 @@
+export type DesignsParams = {
+  Designs: undefined;
+};

@@ -1,0 +1,3 @@
+export type FocusParams = {
+  Focus: { tab?: 'timer' | 'habits' | 'coach' } | undefined;
+};

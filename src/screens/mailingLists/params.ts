@@ -1,0 +1,3 @@
+export type MailingListsParams = {
+  MailingLists: { id?: string } | undefined;
+};

@@ -1,0 +1,3 @@
+export type PressKitsParams = {
+  PressKits: { id?: string } | undefined;
+};

@@ -1,0 +1,6 @@
+export type SettingsParams = {
+  Settings: undefined;
+  Credits: undefined;
+  Referrals: undefined;
+  Notifications: undefined;
+};

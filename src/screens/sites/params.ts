@@ -1,0 +1,3 @@
+export type SitesParams = {
+  Sites: { id?: string } | undefined;
+};

@@ -1,0 +1,133 @@
+import { hashKey, onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  ApiError,
+  hasStatus,
+  isRetryableError,
+  NetworkError,
+} from '@worksprig/core/client';
+import type {
+  Operation,
+  OperationInput,
+  OperationOutput,
+} from '@worksprig/core/common';
+import type { CallOperation } from '../api/clients';
+import { createEditRepository } from '../repositories/editRepository';
+import { createResponseCache } from '../repositories/responseCache';
+import type { Services } from '../services/services';
+import { startConnectivityMonitor } from './connectivity';
+import { createEditQueue } from './editQueue';
+
+export function getCacheName<O extends Operation>(
+  operation: O,
+  input: OperationInput<O>,
+): string {
+  return hashKey([operation.name, input]);
+}
+
+/** The queries, cache and edit queue of one user in one workspace on one server. */
+export function createDataScope(
+  services: Services,
+  userId: string,
+  workspaceId: string | undefined,
+) {
+  const { api, crashReporter } = services;
+  const storageScope = [api.serverUrl, userId, workspaceId ?? ''];
+  const cache = createResponseCache(storageScope);
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      // The HTTP client retries, and `read` serves the cache while offline.
+      queries: {
+        networkMode: 'always',
+        retry: false,
+        refetchOnReconnect: true,
+      },
+      // A paused mutation would fire on reconnect. Only the edit queue may replay.
+      mutations: { networkMode: 'always' },
+    },
+  });
+
+  const call: CallOperation = async (operation, input, options) => {
+    try {
+      const output = await api.call(operation, input, {
+        workspaceId,
+        ...options,
+      });
+      onlineManager.setOnline(true);
+      return output;
+    } catch (error) {
+      if (error instanceof NetworkError) {
+        onlineManager.setOnline(false);
+      } else if (!(error instanceof ApiError)) {
+        crashReporter.recordError(error);
+      }
+      throw error;
+    }
+  };
+
+  async function readCached<O extends Operation>(
+    operation: O,
+    input: OperationInput<O>,
+    errorIfMissing: unknown,
+  ) {
+    const cached = operation.output.safeParse(
+      await cache.read(getCacheName(operation, input)),
+    );
+    if (!cached.success) {
+      throw errorIfMissing;
+    }
+    return cached.data as OperationOutput<O>;
+  }
+
+  /** Reads from the server, and from the cache when the server is unreachable. */
+  async function read<O extends Operation>(
+    operation: O,
+    input: OperationInput<O>,
+  ): Promise<OperationOutput<O>> {
+    if (!onlineManager.isOnline()) {
+      return readCached(operation, input, new NetworkError());
+    }
+    try {
+      const output = await call(operation, input);
+      cache
+        .write(getCacheName(operation, input), output)
+        .catch(crashReporter.recordError);
+      return output;
+    } catch (error) {
+      if (isRetryableError(error)) {
+        return readCached(operation, input, error);
+      }
+      if (hasStatus(error, 404)) {
+        await cache.remove(getCacheName(operation, input));
+      }
+      throw error;
+    }
+  }
+
+  /** Refetches the queries on screen. The others refetch when their screen regains the focus. */
+  const refreshQueries = () =>
+    queryClient.invalidateQueries({
+      predicate: query => !query.meta?.isUnaffectedByWrites,
+    });
+
+  const editQueue = createEditQueue({
+    ...services,
+    repository: createEditRepository(storageScope),
+    call,
+    refreshQueries,
+  });
+
+  function start(): () => void {
+    const stopFunctions = [
+      startConnectivityMonitor(services),
+      editQueue.start(),
+    ];
+    return () => {
+      stopFunctions.forEach(stop => stop());
+      queryClient.clear();
+    };
+  }
+
+  return { queryClient, cache, editQueue, call, read, refreshQueries, start };
+}
+
+export type DataScope = ReturnType<typeof createDataScope>;

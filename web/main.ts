@@ -1,0 +1,5 @@
+import './configureZod';
+import { renderApp } from './renderApp';
+import { createWebServices } from './webServices';
+
+renderApp(createWebServices());

@@ -1,0 +1,28 @@
+@import './fonts.css';
+
+html,
+body,
+#root {
+  height: 100%;
+}
+body {
+  overflow: hidden;
+  background: rgb(var(--page));
+  -webkit-font-smoothing: antialiased;
+}
+#root {
+  display: flex;
+}
+:root.dark {
+  color-scheme: dark;
+}
+* {
+  scrollbar-width: thin;
+}
+:focus-visible {
+  outline: 2px solid rgb(var(--info));
+  outline-offset: -2px;
+}
+:is(input, textarea, select):focus-visible {
+  outline-color: rgb(var(--action));
+}
