@@ -1,0 +1,3 @@
+import type { Demo } from './demoWorkspace';
+
+export async function seedFocus(_demo: Demo): Promise<void> {}

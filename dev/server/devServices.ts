@@ -1,0 +1,23 @@
+import pino from 'pino';
+import type { Services } from '../../server/src/platform/context';
+import type { Settings } from '../../server/src/platform/settings';
+import { createServices } from '../../server/src/services';
+
+export const DEV_ENVIRONMENT = {
+  APP_SECRET: 'development-only-secret-never-use-in-production',
+  MAIL_FROM: 'Worksprig <mail@worksprig.example>',
+  SIGN_UP: 'open',
+};
+
+/** The real services, with the development stand-ins handed in. */
+export function createDevServices(settings: Settings): Services {
+  return {
+    ...createServices(settings, new URL('./cpuWorker.mjs', import.meta.url)),
+    // Unlike the production logger, this one prints error messages.
+    logger: pino({
+      level: 'warn',
+      serializers: { error: pino.stdSerializers.err },
+    }),
+    startingCredits: 500,
+  };
+}
