@@ -1,3 +1,4 @@
+export { buildAddressHash, lockAddresses } from './addressRecords';
 export {
   confirmOptIn,
   IS_MAILABLE,
@@ -9,6 +10,12 @@ export { getContact, listContacts } from './readContacts';
 export { buildSegmentCondition } from './segmentConditions';
 export { countSegment, getSegment } from './segments';
 export { buildSelectionCondition } from './selection';
-export { contacts, segments, type ContactRow } from './tables';
+export {
+  addressRecords,
+  consentEvents,
+  contacts,
+  segments,
+  type ContactRow,
+} from './tables';
 export { tagContacts } from './tagContacts';
 export { findOrCreateContact } from './writeContacts';
