@@ -50,6 +50,7 @@ CREATE TABLE "consent_events" (
 	"consent" text NOT NULL,
 	"source" text NOT NULL,
 	"wording" text,
+	"merged_email" text,
 	CONSTRAINT "consent_events_workspace_id_contact_id_id_pk" PRIMARY KEY("workspace_id","contact_id","id")
 );
 --> statement-breakpoint
@@ -70,6 +71,19 @@ CREATE TABLE "contacts" (
 	"bounce_count" integer DEFAULT 0 NOT NULL,
 	"search_text" text NOT NULL,
 	CONSTRAINT "contacts_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "follow_ups" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"assignee_id" uuid,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"note" text DEFAULT '' NOT NULL,
+	"done" boolean DEFAULT false NOT NULL,
+	"is_notified" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "follow_ups_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "segments" (
@@ -231,6 +245,9 @@ ALTER TABLE "address_records" ADD CONSTRAINT "address_records_workspace_id_works
 ALTER TABLE "consent_events" ADD CONSTRAINT "consent_events_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_events" ADD CONSTRAINT "consent_events_contact" FOREIGN KEY ("workspace_id","contact_id") REFERENCES "public"."contacts"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "contacts" ADD CONSTRAINT "contacts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_assignee_id_users_id_fk" FOREIGN KEY ("assignee_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follow_ups" ADD CONSTRAINT "follow_ups_contact" FOREIGN KEY ("workspace_id","contact_id") REFERENCES "public"."contacts"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "segments" ADD CONSTRAINT "segments_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "credit_holds" ADD CONSTRAINT "credit_holds_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -253,6 +270,9 @@ CREATE UNIQUE INDEX "contacts_unique_email" ON "contacts" USING btree ("workspac
 CREATE INDEX "contacts_newest" ON "contacts" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "contacts_tags" ON "contacts" USING gin ("tags");--> statement-breakpoint
 CREATE INDEX "contacts_search" ON "contacts" USING gin ("search_text" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "follow_ups_by_contact" ON "follow_ups" USING btree ("workspace_id","contact_id");--> statement-breakpoint
+CREATE INDEX "follow_ups_by_assignee" ON "follow_ups" USING btree ("assignee_id");--> statement-breakpoint
+CREATE INDEX "follow_ups_by_due_time" ON "follow_ups" USING btree ("workspace_id","done","due_at","id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_newest" ON "ledger_entries" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "file_references_by_file" ON "file_references" USING btree ("workspace_id","file_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "mailing_lists_unique_slug" ON "mailing_lists" USING btree ("slug");--> statement-breakpoint

@@ -4,6 +4,7 @@ import {
   defineText,
   emailSchema,
   idSchema,
+  splitSearchWords,
 } from '../common';
 
 export const CONSENT_STATES = ['unknown', 'opted_in', 'unsubscribed'] as const;
@@ -18,6 +19,17 @@ export const tagListSchema = z
   .max(100)
   .overwrite(tags => [...new Set(tags)]);
 
+export const MAX_CUSTOM_FIELD_COUNT = 100;
+
+export const customFieldNameSchema = defineRequiredText(60).normalize();
+export const customFieldValueSchema = defineText(1000);
+
+/** Text by field name. A write changes only the names that it gives, and an empty value removes one. */
+export const customFieldsSchema = z.record(
+  customFieldNameSchema,
+  customFieldValueSchema,
+);
+
 export const contactFieldsSchema = z.object({
   email: emailSchema,
   firstName: defineText(100),
@@ -25,6 +37,7 @@ export const contactFieldsSchema = z.object({
   phone: defineText(40).nullable(),
   tags: tagListSchema,
   notes: defineText(5000),
+  customFields: customFieldsSchema,
   consent: consentSchema,
   consentSource: defineText(200),
 });
@@ -59,15 +72,19 @@ export const contactSelectionSchema = contactFilterSchema
   .extend({
     ids: z.array(idSchema).min(1).optional(),
     eventId: idSchema.optional(),
+    /** Selects everyone, which an empty selection never does. */
+    all: z.literal(true).optional(),
   })
   .refine(
-    selection => Object.values(selection).some(Boolean),
+    ({ q = '', ...criteria }) =>
+      splitSearchWords(q).length > 0 || Object.values(criteria).some(Boolean),
     'Choose at least one contact.',
   );
 
 export type Consent = z.infer<typeof consentSchema>;
 export type Contact = z.infer<typeof contactSchema>;
 export type ContactFields = z.infer<typeof contactFieldsSchema>;
+export type CustomFields = Contact['customFields'];
 export type ContactFilter = z.infer<typeof contactFilterSchema>;
 export type ContactSelection = z.infer<typeof contactSelectionSchema>;
 
@@ -77,4 +94,13 @@ export function lacksConsentSource(
   fields: Partial<Pick<ContactFields, 'consent' | 'consentSource'>>,
 ): boolean {
   return fields.consent === 'opted_in' && !fields.consentSource;
+}
+
+export function mergeCustomFields(
+  current: CustomFields,
+  changes: CustomFields = {},
+): CustomFields {
+  return Object.fromEntries(
+    Object.entries({ ...current, ...changes }).filter(([, value]) => value),
+  );
 }

@@ -5,7 +5,11 @@ import {
   defineText,
   idSchema,
 } from '../common';
-import { consentSchema, tagSchema } from './contactSchemas';
+import {
+  consentSchema,
+  customFieldNameSchema,
+  tagSchema,
+} from './contactSchemas';
 
 export const TEXT_RULE_FIELDS = [
   'email',
@@ -30,6 +34,12 @@ export const segmentRuleSchema = z.discriminatedUnion('field', [
   }),
   z.object({
     field: z.enum(TEXT_RULE_FIELDS),
+    op: z.enum(['equals', 'contains']),
+    value: defineText(200).min(1),
+  }),
+  z.object({
+    field: z.literal('custom'),
+    name: customFieldNameSchema,
     op: z.enum(['equals', 'contains']),
     value: defineText(200).min(1),
   }),

@@ -27,6 +27,7 @@ const NEW_CONTACT: ContactFields = {
   phone: null,
   tags: [],
   notes: '',
+  customFields: {},
   consent: 'unknown',
   consentSource: '',
 };

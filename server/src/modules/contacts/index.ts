@@ -5,8 +5,11 @@ export {
   recordBounce,
   unsubscribeAddress,
 } from './consent';
+export { deleteContact, deleteMatchingContacts } from './deleteContacts';
+export { exportContacts } from './exportContacts';
 export { contactsModule } from './module';
-export { getContact, listContacts } from './readContacts';
+export { getContact, listContacts, listCustomFieldNames } from './readContacts';
+export { listFollowUps } from './readFollowUps';
 export { buildSegmentCondition } from './segmentConditions';
 export { countSegment, getSegment } from './segments';
 export { buildSelectionCondition } from './selection';
@@ -14,8 +17,10 @@ export {
   addressRecords,
   consentEvents,
   contacts,
+  followUps,
   segments,
   type ContactRow,
 } from './tables';
 export { tagContacts } from './tagContacts';
-export { findOrCreateContact } from './writeContacts';
+export { findOrCreateContact, updateContact } from './writeContacts';
+export { createFollowUp } from './writeFollowUps';

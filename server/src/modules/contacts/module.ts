@@ -1,12 +1,18 @@
 import * as operations from '@worksprig/core/contacts';
 import { defineHandler } from '../../platform/http/handler';
 import type { ServerModule } from '../../platform/module';
+import { deleteContact } from './deleteContacts';
+import { exportContacts } from './exportContacts';
+import { notifyFollowUpJob } from './followUpNotifications';
+import { moveContactRecords } from './moveContactRecords';
 import {
   countContacts,
   getContact,
   listContacts,
   listContactTags,
+  listCustomFields,
 } from './readContacts';
+import { getFollowUp, listFollowUps } from './readFollowUps';
 import {
   countSegment,
   createSegment,
@@ -17,13 +23,21 @@ import {
 } from './segments';
 import { tagContacts } from './tagContacts';
 import { listConsentTimeline } from './timeline';
-import { createContact, deleteContact, updateContact } from './writeContacts';
+import { createContact, updateContact } from './writeContacts';
+import {
+  createFollowUp,
+  deleteFollowUp,
+  reassignFollowUps,
+  updateFollowUp,
+} from './writeFollowUps';
 
 export const contactsModule: ServerModule = {
   handlers: [
     defineHandler(operations.listContacts, listContacts),
     defineHandler(operations.countContacts, countContacts),
     defineHandler(operations.listContactTags, listContactTags),
+    defineHandler(operations.listCustomFields, listCustomFields),
+    defineHandler(operations.exportContacts, exportContacts),
     defineHandler(operations.getContact, getContact),
     defineHandler(operations.createContact, createContact),
     defineHandler(operations.updateContact, updateContact),
@@ -35,6 +49,14 @@ export const contactsModule: ServerModule = {
     defineHandler(operations.updateSegment, updateSegment),
     defineHandler(operations.deleteSegment, deleteSegment),
     defineHandler(operations.countSegment, countSegment),
+    defineHandler(operations.listFollowUps, listFollowUps),
+    defineHandler(operations.getFollowUp, getFollowUp),
+    defineHandler(operations.createFollowUp, createFollowUp),
+    defineHandler(operations.updateFollowUp, updateFollowUp),
+    defineHandler(operations.deleteFollowUp, deleteFollowUp),
   ],
+  jobs: [notifyFollowUpJob],
+  moveContactRecords,
+  reassignMemberRecords: reassignFollowUps,
   listTimeline: listConsentTimeline,
 };

@@ -60,3 +60,21 @@ export async function listContactTags(context: WorkspaceContext) {
     group by tag order by count desc, tag limit 1000`);
   return { items: rows };
 }
+
+/** The custom field names of the contacts that match `condition`, in alphabetical order. */
+export async function listCustomFieldNames(
+  context: WorkspaceContext,
+  condition = matchWorkspace(context, contacts),
+): Promise<string[]> {
+  const { rows } = await context.db.execute<{ name: string }>(sql`
+    select distinct jsonb_object_keys(${contacts.customFields}) as name
+    from ${contacts} where ${condition} and ${contacts.customFields} <> '{}'`);
+  return rows
+    .map(row => row.name)
+    .sort((first, second) => first.localeCompare(second));
+}
+
+export async function listCustomFields(context: WorkspaceContext) {
+  const names = await listCustomFieldNames(context);
+  return { items: names.map(name => ({ name })) };
+}

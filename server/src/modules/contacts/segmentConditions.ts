@@ -9,6 +9,7 @@ import {
   or,
   sql,
   type SQL,
+  type SQLWrapper,
 } from 'drizzle-orm';
 import type { WorkspaceContext } from '../../platform/context';
 import {
@@ -39,6 +40,15 @@ export function buildActivityCondition(
     where activity.contact_id = ${contacts.id})`;
 }
 
+function buildTextCondition(
+  text: SQLWrapper,
+  { op, value }: { op: 'equals' | 'contains'; value: string },
+): SQL {
+  return op === 'equals'
+    ? sql`lower(${text}) = lower(${value})`
+    : sql`${text} ilike ${buildContainsPattern(value)}`;
+}
+
 function buildPositiveCondition(
   context: WorkspaceContext,
   rule: SegmentRule,
@@ -62,10 +72,13 @@ function buildPositiveCondition(
     case 'booked':
     case 'signed':
       return buildActivityCondition(context, rule.field, rule.value);
+    case 'custom':
+      return buildTextCondition(
+        sql`(${contacts.customFields} ->> ${rule.name}::text)`,
+        rule,
+      );
     default:
-      return rule.op === 'equals'
-        ? sql`lower(${contacts[rule.field]}) = lower(${rule.value})`
-        : sql`${contacts[rule.field]} ilike ${buildContainsPattern(rule.value)}`;
+      return buildTextCondition(contacts[rule.field], rule);
   }
 }
 

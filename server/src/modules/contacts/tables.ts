@@ -1,5 +1,6 @@
 import { CONSENT_STATES, type SegmentRule } from '@worksprig/core/contacts';
 import {
+  boolean,
   index,
   integer,
   jsonb,
@@ -15,6 +16,7 @@ import {
   defineWorkspaceReference,
   instant,
 } from '../../platform/database/columns';
+import { users } from '../accounts/tables';
 import {
   defineRecordColumns,
   defineWorkspaceIdColumn,
@@ -59,6 +61,8 @@ export const consentEvents = pgTable(
     source: text().notNull(),
     /** The text that the person agreed to. */
     wording: text(),
+    /** The address that the event concerns, when a merge moved it from another contact. */
+    mergedEmail: text(),
   },
   table => [
     primaryKey({ columns: [table.workspaceId, table.contactId, table.id] }),
@@ -91,6 +95,36 @@ export const segments = pgTable(
     rules: jsonb().$type<SegmentRule[]>().notNull(),
   },
   table => [defineWorkspaceKey(table)],
+);
+
+export const followUps = pgTable(
+  'follow_ups',
+  {
+    ...defineRecordColumns(),
+    contactId: uuid().notNull(),
+    assigneeId: uuid().references(() => users.id, { onDelete: 'set null' }),
+    dueAt: instant().notNull(),
+    note: text().notNull().default(''),
+    done: boolean().notNull().default(false),
+    /** Whether the current assignee has been notified of the current `dueAt`. */
+    isNotified: boolean().notNull().default(false),
+  },
+  table => [
+    defineWorkspaceKey(table),
+    defineWorkspaceReference(
+      'follow_ups_contact',
+      [table.workspaceId, table.contactId],
+      contacts,
+    ),
+    index('follow_ups_by_contact').on(table.workspaceId, table.contactId),
+    index('follow_ups_by_assignee').on(table.assigneeId),
+    index('follow_ups_by_due_time').on(
+      table.workspaceId,
+      table.done,
+      table.dueAt,
+      table.id,
+    ),
+  ],
 );
 
 export type ContactRow = typeof contacts.$inferSelect;

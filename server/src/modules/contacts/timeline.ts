@@ -1,3 +1,4 @@
+import { joinDetails } from '@worksprig/core/common';
 import type { Consent, TimelineEntry } from '@worksprig/core/contacts';
 import { eq } from 'drizzle-orm';
 import { matchWorkspace } from '../../platform/database/queries';
@@ -24,12 +25,12 @@ export const listConsentTimeline: TimelineSource = async (context, contact) => {
         eq(consentEvents.contactId, contact.id),
       ),
     );
-  return events.map(({ id, consent, source, createdAt }) => {
+  return events.map(({ id, consent, source, mergedEmail, createdAt }) => {
     const { kind, title } = CONSENT_ENTRIES[consent];
     return {
       id,
       kind,
-      title: source ? `${title}: ${source}` : title,
+      title: joinDetails(source ? `${title}: ${source}` : title, mergedEmail),
       at: createdAt,
       link: null,
     };

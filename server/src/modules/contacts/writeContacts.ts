@@ -1,7 +1,10 @@
 import type { ParsedInput } from '@worksprig/core/common';
 import {
   buildContactSearchText,
+  MAX_CUSTOM_FIELD_COUNT,
+  mergeCustomFields,
   type ContactFields,
+  type CustomFields,
 } from '@worksprig/core/contacts';
 import type * as operations from '@worksprig/core/contacts';
 import { eq } from 'drizzle-orm';
@@ -12,7 +15,7 @@ import {
   matchWorkspace,
   requireRow,
 } from '../../platform/database/queries';
-import { ConflictError } from '../../platform/errors';
+import { ConflictError, ValidationError } from '../../platform/errors';
 import { buildRecordValues } from '../workspaces';
 import { lockAddresses } from './addressRecords';
 import { applyRequestedConsent, inheritAddressRecord } from './consent';
@@ -30,6 +33,22 @@ const mapDuplicateEmail = mapConstraintError(
     }),
 );
 
+function applyCustomFields(
+  current: CustomFields,
+  changes: CustomFields | undefined,
+): CustomFields | undefined {
+  if (!changes) {
+    return undefined;
+  }
+  const customFields = mergeCustomFields(current, changes);
+  if (Object.keys(customFields).length > MAX_CUSTOM_FIELD_COUNT) {
+    throw new ValidationError({
+      customFields: `A contact can have at most ${MAX_CUSTOM_FIELD_COUNT} custom fields.`,
+    });
+  }
+  return customFields;
+}
+
 export async function createContact(
   context: WorkspaceContext,
   {
@@ -43,6 +62,7 @@ export async function createContact(
     firstName: input.firstName ?? '',
     lastName: input.lastName ?? '',
     phone: input.phone || null,
+    customFields: applyCustomFields({}, input.customFields),
   };
   await lockAddresses(context);
   const rows = await context.db
@@ -80,6 +100,10 @@ export async function updateContact(
     .set({
       ...changes,
       phone: merged.phone || null,
+      customFields: applyCustomFields(
+        previous.customFields,
+        changes.customFields,
+      ),
       searchText: buildContactSearchText(merged),
     })
     .where(matchRecord(context, contacts, id))
@@ -92,19 +116,6 @@ export async function updateContact(
     consentSource,
   });
   return getContact(context, { id });
-}
-
-export async function deleteContact(
-  context: WorkspaceContext,
-  { id }: { id: string },
-) {
-  return requireRow(
-    await context.db
-      .delete(contacts)
-      .where(matchRecord(context, contacts, id))
-      .returning(),
-    'contact',
-  );
 }
 
 /** For guests. An existing contact keeps its name and consent. */
