@@ -8,6 +8,8 @@ import { ensureDatabase, getDevDatabaseName } from './databases';
 import { createDevServices, DEV_ENVIRONMENT } from './devServices';
 import { startInbox, type InboxMessage } from './inbox/inbox';
 import { createInboxApp } from './inbox/inboxPages';
+import { runDevScripts } from './model/devScripts';
+import { startModelServer } from './model/modelServer';
 
 const DEFAULT_PORT = '3000';
 const PREFERRED_INBOX_PORT = 8025;
@@ -32,6 +34,10 @@ export async function startDevStack({
   );
   await once(inboxServer, 'listening');
 
+  const modelStandIn = process.env.MODEL_URL
+    ? undefined
+    : await startModelServer(runDevScripts);
+
   const PORT = process.env.PORT || DEFAULT_PORT;
   const settings = parseSettings({
     ...DEV_ENVIRONMENT,
@@ -39,6 +45,7 @@ export async function startDevStack({
     ...process.env,
     PORT,
     DATABASE_URL,
+    MODEL_URL: modelStandIn?.url ?? process.env.MODEL_URL,
     // Demo contacts must never be mailed through a real relay.
     SMTP_URL: inbox.smtpUrl,
   });
@@ -55,6 +62,7 @@ export async function startDevStack({
       await server.stop();
       await inbox.close();
       inboxServer.close();
+      modelStandIn?.close();
     },
   };
 }

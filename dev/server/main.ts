@@ -36,6 +36,7 @@ Worksprig is running.
   App         ${context.settings.PUBLIC_URL}/app/
   API         ${context.settings.PUBLIC_URL}
   Inbox       ${inboxUrl}
+  Model       ${context.settings.MODEL_URL}${process.env.MODEL_URL ? '' : ' (a scripted stand-in; set MODEL_URL for a real one)'}
   Test login  ${DEMO_OWNER_EMAIL} (its code appears here and in the inbox)
 `);
 });

@@ -151,6 +151,42 @@ CREATE TABLE "files" (
 	CONSTRAINT "files_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "coach_messages" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"credits_used" integer DEFAULT 0 NOT NULL,
+	"is_truncated" boolean DEFAULT false NOT NULL,
+	"pending_until" timestamp (3) with time zone,
+	"failure" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "coach_messages_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "focus_sessions" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"label" text DEFAULT '' NOT NULL,
+	"planned_min" integer NOT NULL,
+	"actual_min" integer DEFAULT 0 NOT NULL,
+	"status" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"start_date" date NOT NULL,
+	"paused_at" timestamp (3) with time zone,
+	"paused_ms" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "focus_sessions_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "habits" (
+	"user_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"check_ins" date[] NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "habits_user_id_id_pk" PRIMARY KEY("user_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "mailing_lists" (
 	"workspace_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -255,6 +291,9 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk"
 ALTER TABLE "file_chunks" ADD CONSTRAINT "file_chunks_file" FOREIGN KEY ("workspace_id","file_id") REFERENCES "public"."files"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_references" ADD CONSTRAINT "file_references_file" FOREIGN KEY ("workspace_id","file_id") REFERENCES "public"."files"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coach_messages" ADD CONSTRAINT "coach_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "focus_sessions" ADD CONSTRAINT "focus_sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "habits" ADD CONSTRAINT "habits_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "mailing_lists" ADD CONSTRAINT "mailing_lists_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opt_in_requests" ADD CONSTRAINT "opt_in_requests_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "opt_in_requests" ADD CONSTRAINT "opt_in_requests_list" FOREIGN KEY ("workspace_id","mailing_list_id") REFERENCES "public"."mailing_lists"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -275,6 +314,9 @@ CREATE INDEX "follow_ups_by_assignee" ON "follow_ups" USING btree ("assignee_id"
 CREATE INDEX "follow_ups_by_due_time" ON "follow_ups" USING btree ("workspace_id","done","due_at","id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_newest" ON "ledger_entries" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "file_references_by_file" ON "file_references" USING btree ("workspace_id","file_id");--> statement-breakpoint
+CREATE INDEX "coach_messages_newest" ON "coach_messages" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "focus_sessions_newest" ON "focus_sessions" USING btree ("user_id","started_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "focus_sessions_single_active" ON "focus_sessions" USING btree ("user_id") WHERE "focus_sessions"."status" in ('running', 'paused');--> statement-breakpoint
 CREATE UNIQUE INDEX "mailing_lists_unique_slug" ON "mailing_lists" USING btree ("slug");--> statement-breakpoint
 CREATE INDEX "opt_in_requests_by_address" ON "opt_in_requests" USING btree ("workspace_id","mailing_list_id","address_hash");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","workspace_id","created_at","id");--> statement-breakpoint

@@ -1,1 +1,6 @@
-export const QUEUEABLE_HABIT_OPERATIONS = [];
+export * from './coach';
+export * from './habits';
+export * from './sessionOperations';
+export * from './sessions';
+export * from './streaks';
+export * from './timer';

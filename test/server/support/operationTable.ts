@@ -1,4 +1,5 @@
 import { BINDINGS } from '../../../server/src/registry';
+import { startTestModel } from './testModel';
 import { startTestServer } from './testServer';
 
 export const PROTECTED_OPERATIONS = BINDINGS.handlers
@@ -6,6 +7,7 @@ export const PROTECTED_OPERATIONS = BINDINGS.handlers
   .filter(operation => operation.access !== 'public');
 
 /** A server with every optional service configured, so that each operation can succeed. */
-export function startFullyConfiguredServer() {
-  return startTestServer();
+export async function startFullyConfiguredServer() {
+  const model = await startTestModel();
+  return startTestServer({ environment: { MODEL_URL: model.url } });
 }

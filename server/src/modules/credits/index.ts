@@ -6,5 +6,7 @@ export {
   lockAvailableCredits,
   spendCredits,
 } from './ledger';
+export { getSettlementDeadline } from './holds';
+export { callMeteredModel } from './meteredCall';
 export { creditsModule } from './module';
 export { ledgerEntries } from './tables';

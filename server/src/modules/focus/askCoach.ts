@@ -1,0 +1,91 @@
+import type { CoachMessage } from '@worksprig/core/focus';
+import type { MemberContext } from '../../platform/context';
+import { assertModelConfigured } from '../../platform/model/client';
+import { ModelError } from '../../platform/model/errors';
+import {
+  callMeteredModel,
+  getSettlementDeadline,
+  InsufficientCreditsError,
+} from '../credits';
+import {
+  deleteMessage,
+  insertMessage,
+  INTERRUPTED_MESSAGE,
+  listCoachMessages,
+  updateMessage,
+} from './coachMessages';
+import { buildCoachPrompt } from './coachPrompt';
+
+// Leaves room for the hidden tokens of a reasoning model.
+const MAX_ANSWER_TOKENS = 1000;
+const HISTORY_MESSAGE_COUNT = 10;
+
+/** A retry of the latest failed question reuses its row, so that the history shows it once. */
+async function savePendingQuestion(
+  context: MemberContext,
+  text: string,
+  latestMessage: CoachMessage | undefined,
+): Promise<CoachMessage> {
+  const pendingUntil = getSettlementDeadline(context);
+  if (latestMessage?.failure && latestMessage.text === text) {
+    await updateMessage(context, latestMessage.id, {
+      pendingUntil,
+      failure: null,
+    });
+    return latestMessage;
+  }
+  return insertMessage(context, { role: 'user', text, pendingUntil });
+}
+
+/** A 402 restores the history to its state before the request. Any other failure keeps `question`. */
+function recordFailure(
+  context: MemberContext,
+  question: CoachMessage,
+  error: unknown,
+): Promise<void> {
+  const saveFailure = (failure: string) =>
+    updateMessage(context, question.id, { pendingUntil: null, failure });
+  if (error instanceof InsufficientCreditsError) {
+    return question.failure
+      ? saveFailure(question.failure)
+      : deleteMessage(context, question.id);
+  }
+  return saveFailure(
+    error instanceof ModelError ? error.message : INTERRUPTED_MESSAGE,
+  );
+}
+
+export async function askCoach(
+  context: MemberContext,
+  { text }: { text: string },
+): Promise<CoachMessage> {
+  assertModelConfigured(context.settings);
+  const { items: history } = await listCoachMessages(context, {
+    limit: HISTORY_MESSAGE_COUNT,
+  });
+  const messages = await buildCoachPrompt(context, history, text);
+  const question = await savePendingQuestion(context, text, history[0]);
+  try {
+    return await callMeteredModel(
+      context,
+      {
+        messages,
+        maxAnswerTokens: MAX_ANSWER_TOKENS,
+        reason: 'ai_coach',
+        description: 'Coach answer',
+      },
+      async (transaction, reply) => {
+        await updateMessage(transaction, question.id, { pendingUntil: null });
+        return insertMessage(transaction, {
+          role: 'assistant',
+          text: reply.text,
+          creditsUsed: reply.creditsUsed,
+          isTruncated: reply.isTruncated,
+        });
+      },
+    );
+  } catch (error) {
+    await recordFailure(context, question, error);
+    throw error;
+  }
+}
