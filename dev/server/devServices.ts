@@ -2,6 +2,7 @@ import pino from 'pino';
 import type { Services } from '../../server/src/platform/context';
 import type { Settings } from '../../server/src/platform/settings';
 import { createServices } from '../../server/src/services';
+import { devReceiptVerifier } from './devReceiptVerifier';
 
 export const DEV_ENVIRONMENT = {
   APP_SECRET: 'development-only-secret-never-use-in-production',
@@ -18,6 +19,7 @@ export function createDevServices(settings: Settings): Services {
       level: 'warn',
       serializers: { error: pino.stdSerializers.err },
     }),
+    receiptVerifier: devReceiptVerifier,
     startingCredits: 500,
   };
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { ApiClient, AuthClient } from '../api/clients';
+import type { Billing } from './billing';
 import type {
   DateTimeInputProps,
   IconGlyphProps,
@@ -25,6 +26,8 @@ export interface Services {
   auth: AuthClient;
 
   appearance: Appearance;
+  /** Absent without a billing vendor. */
+  billing?: Billing;
   crashReporter: CrashReporter;
   /** Absent on the phone. */
   desktop?: Desktop;

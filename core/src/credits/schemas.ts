@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { PLANS } from '../workspaces';
 
 export const LEDGER_REASONS = [
   'purchase',
@@ -17,5 +18,14 @@ export const ledgerEntrySchema = z.object({
   at: z.string(),
 });
 
+export const productSchema = z.object({
+  id: z.string(),
+  name: z.string(),
+  credits: z.number().int(),
+  /** The plan that the workspace moves to. Null for a credit pack. */
+  plan: z.enum(PLANS).nullable(),
+});
+
+export type Product = z.infer<typeof productSchema>;
 export type LedgerReason = (typeof LEDGER_REASONS)[number];
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;

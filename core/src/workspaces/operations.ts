@@ -1,7 +1,9 @@
+import * as z from 'zod';
 import {
   APP_AND_KEY,
   defineOperation,
   definePage,
+  emptySchema,
   idObjectSchema,
   idSchema,
   pageInputSchema,
@@ -56,6 +58,19 @@ export const updateWorkspace = defineOperation({
   effect: 'write',
   input: workspaceFieldsSchema.partial().extend({ id: idSchema }),
   output: workspaceSchema,
+});
+
+export const listTimeZones = defineOperation({
+  name: 'time_zones_list',
+  summary: 'List the IANA time zones',
+  method: 'GET',
+  path: '/time-zones',
+  access: 'user',
+  effect: 'read',
+  input: emptySchema,
+  output: z.object({
+    items: z.array(z.object({ id: z.string(), name: z.string() })),
+  }),
 });
 
 export const listMembers = defineOperation({

@@ -45,3 +45,9 @@ export type Plan = (typeof PLANS)[number];
 export type Role = (typeof ROLES)[number];
 export type Workspace = z.infer<typeof workspaceSchema>;
 export type Member = z.infer<typeof memberSchema>;
+
+export const PLAN_LABELS: Record<Plan, string> = {
+  free: 'Free',
+  pro: 'Pro',
+  team: 'Team',
+};

@@ -9,6 +9,7 @@ import type { Handler } from './http/handler';
 import type { MailTransport } from './mail/transport';
 import type { ServerModule } from './module';
 import type { RateLimiter } from './rateLimiter';
+import type { ReceiptVerifier } from './receiptVerifier';
 import type { Settings } from './settings';
 import type { Clock } from './time/clock';
 
@@ -19,6 +20,8 @@ export interface Services {
   mailTransport: MailTransport;
   cpuPool: CpuPool;
   dnsResolver: Pick<Resolver, 'resolveTxt'>;
+  /** Absent without a billing vendor. Every receipt is then refused. */
+  receiptVerifier?: ReceiptVerifier;
   /** Credits granted to each new workspace. */
   startingCredits: number;
 }

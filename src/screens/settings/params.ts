@@ -1,6 +1,7 @@
 export type SettingsParams = {
   Settings: undefined;
   Credits: undefined;
+  Ledger: undefined;
   Referrals: undefined;
   Notifications: undefined;
 };

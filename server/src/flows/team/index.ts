@@ -1,3 +1,4 @@
 import type { ServerModule } from '../../platform/module';
+import { purchaseHandler } from './purchase';
 
-export const teamFlow: ServerModule = {};
+export const teamFlow: ServerModule = { handlers: [purchaseHandler] };

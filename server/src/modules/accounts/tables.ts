@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineIdColumn, instant } from '../../platform/database/columns';
 
@@ -6,6 +7,10 @@ export const users = pgTable('users', {
   email: text().notNull().unique(),
   name: text().notNull().default(''),
   timeZone: text().notNull().default('UTC'),
+  referralCode: text()
+    .notNull()
+    .unique('users_referral_code')
+    .default(sql`upper(right(gen_random_uuid()::text, 10))`),
   createdAt: instant().notNull(),
 });
 

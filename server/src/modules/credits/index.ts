@@ -9,4 +9,5 @@ export {
 export { getSettlementDeadline } from './holds';
 export { callMeteredModel } from './meteredCall';
 export { creditsModule } from './module';
+export { recordPurchase, verifyPurchase } from './purchases';
 export { ledgerEntries } from './tables';

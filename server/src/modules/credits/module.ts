@@ -1,6 +1,7 @@
 import * as operations from '@worksprig/core/credits';
 import { defineHandler } from '../../platform/http/handler';
 import type { ServerModule } from '../../platform/module';
+import { CATALOGUE } from './catalogue';
 import { getBalance, listLedgerEntries } from './ledger';
 
 export const creditsModule: ServerModule = {
@@ -9,5 +10,6 @@ export const creditsModule: ServerModule = {
       balance: await getBalance(context),
     })),
     defineHandler(operations.listLedgerEntries, listLedgerEntries),
+    defineHandler(operations.listProducts, async () => ({ items: CATALOGUE })),
   ],
 };

@@ -25,6 +25,11 @@ export const ledgerEntries = pgTable(
   ],
 );
 
+/** Outlives the workspace and its ledger, so that deleting them does not free a receipt. */
+export const usedReceipts = pgTable('used_receipts', {
+  transactionHash: text().primaryKey(),
+});
+
 /** Credits reserved, outside the ledger, for a model call in flight. */
 export const creditHolds = pgTable(
   'credit_holds',
