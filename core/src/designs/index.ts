@@ -1,1 +1,3 @@
+export * from './fonts';
+
 export const QUEUEABLE_DESIGN_OPERATIONS = [];

@@ -74,3 +74,14 @@ export class RateLimitError extends ProblemError {
     super(429, code, detail, { retryAfterSeconds });
   }
 }
+
+/** A save carried a version other than the stored one. `current` is the stored record, as the API returns it. */
+export class VersionConflictError extends ConflictError {
+  constructor(recordName: string, current: object) {
+    super(
+      'version_conflict',
+      `This ${recordName} was changed somewhere else while you were editing it.`,
+      { current },
+    );
+  }
+}

@@ -1,0 +1,7 @@
+export { loadBundledFont } from './fontFiles';
+export {
+  drawLine,
+  measureLine,
+  type LinePosition,
+  type LineStyle,
+} from './textLine';
