@@ -1,2 +1,5 @@
+export * from './devices';
 export * from './operations';
+export * from './passkeyOperations';
+export * from './passkeySchemas';
 export * from './schemas';

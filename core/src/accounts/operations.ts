@@ -2,12 +2,16 @@ import * as z from 'zod';
 import {
   defineOperation,
   defineRequiredText,
-  defineText,
   emailSchema,
   emptySchema,
   timeZoneSchema,
 } from '../common';
-import { sessionGrantSchema, signInCodeSchema, userSchema } from './schemas';
+import { passkeyAssertionSchema } from './passkeySchemas';
+import {
+  codeCredentialsSchema,
+  sessionGrantSchema,
+  userSchema,
+} from './schemas';
 
 export const requestSignInCode = defineOperation({
   name: 'auth_email',
@@ -22,17 +26,14 @@ export const requestSignInCode = defineOperation({
 
 export const verifySignIn = defineOperation({
   name: 'auth_verify',
-  summary: 'Exchange a sign-in code for tokens',
+  summary: 'Exchange an email and its code, or a passkey, for tokens',
   method: 'POST',
   path: '/auth/verify',
   access: 'public',
   effect: 'write',
-  input: z.object({
-    email: emailSchema,
-    code: signInCodeSchema,
-    referralCode: defineText(40).optional(),
-    timeZone: timeZoneSchema.optional(),
-  }),
+  input: codeCredentialsSchema
+    .extend({ passkey: passkeyAssertionSchema })
+    .partial(),
   output: sessionGrantSchema,
 });
 

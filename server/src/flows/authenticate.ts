@@ -1,7 +1,17 @@
 import { idSchema, type Operation } from '@worksprig/core/common';
 import { findSessionActor } from '../modules/accounts';
-import { createMemberContext, listWorkspaces } from '../modules/workspaces';
-import { requireHttp, type UserContext } from '../platform/context';
+import {
+  authenticateApiKey,
+  createMemberContext,
+  isApiKeySecret,
+  listWorkspaces,
+} from '../modules/workspaces';
+import {
+  requireHttp,
+  type MemberContext,
+  type RequestContext,
+  type UserContext,
+} from '../platform/context';
 import { requireRow } from '../platform/database/queries';
 import {
   NotFoundError,
@@ -35,6 +45,19 @@ async function resolveWorkspaceId(
   return requireRow(items, 'workspace').id;
 }
 
+/** A request that names another workspace is refused, so that it cannot write to the key's own by mistake. */
+async function createKeyContext(
+  context: RequestContext,
+  secret: string,
+): Promise<MemberContext> {
+  const keyContext = await authenticateApiKey(context, secret);
+  const requestedId = requireHttp(context).request.get('X-Workspace-Id');
+  if (requestedId && requestedId.toLowerCase() !== keyContext.workspace.id) {
+    throw new NotFoundError('workspace');
+  }
+  return keyContext;
+}
+
 export const authenticate: Authenticate = async (context, operation) => {
   if (operation.access === 'public') {
     return context;
@@ -43,6 +66,9 @@ export const authenticate: Authenticate = async (context, operation) => {
     /^Bearer (\S+)$/i.exec(
       requireHttp(context).request.get('Authorization') ?? '',
     ) ?? [];
+  if (isApiKeySecret(bearerToken)) {
+    return createKeyContext(context, bearerToken);
+  }
   const actor = await findSessionActor(context, bearerToken);
   if (!actor) {
     throw new UnauthorizedError();

@@ -26,3 +26,20 @@ export function buildSignUpInvitationEmail({
     actions: [{ label: 'Open Worksprig', url: appUrl }],
   };
 }
+
+export function buildPasskeyAddedEmail({
+  name,
+  url,
+}: {
+  name: string;
+  url: string;
+}): EmailContent {
+  return {
+    subject: 'A passkey was added to your Worksprig account',
+    heading: 'Passkey added',
+    paragraphs: [
+      `The passkey “${name}” can now sign in to your account. If you didn’t add it, remove it and sign out any device that you don’t know.`,
+    ],
+    actions: [{ label: 'Review passkeys and devices', url }],
+  };
+}

@@ -2,7 +2,12 @@ import { lt } from 'drizzle-orm';
 import { defineScheduledJob, HOURLY } from '../../platform/jobs/job';
 import { getInstant } from '../../platform/time/clock';
 import { SESSION_IDLE_TIMEOUT_MS } from './sessions';
-import { oneTimeCodes, refreshTokens, sessions } from './tables';
+import {
+  oneTimeCodes,
+  passkeyChallenges,
+  refreshTokens,
+  sessions,
+} from './tables';
 
 export const sweepAccountsJob = defineScheduledJob(
   'accounts_sweep',
@@ -12,6 +17,9 @@ export const sweepAccountsJob = defineScheduledJob(
     await db
       .delete(oneTimeCodes)
       .where(lt(oneTimeCodes.expiresAt, getInstant(clock)));
+    await db
+      .delete(passkeyChallenges)
+      .where(lt(passkeyChallenges.expiresAt, getInstant(clock)));
     await db.delete(sessions).where(lt(sessions.refreshedAt, idleBefore));
     await db
       .delete(refreshTokens)

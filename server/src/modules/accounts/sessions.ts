@@ -1,9 +1,7 @@
-import { unescape as decodePercentEncoding } from 'node:querystring';
 import type { SessionGrant, User } from '@worksprig/core/accounts';
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import {
-  requireHttp,
   runInTransaction,
   type Actor,
   type Context,
@@ -24,6 +22,7 @@ import {
   generateToken,
   hashToken,
 } from '../../platform/tokens';
+import { readDeviceName } from './devices';
 import {
   clearRefreshCookie,
   isCookieClient,
@@ -78,17 +77,12 @@ export async function createSession(
   context: RequestContext,
   user: User,
 ): Promise<SessionGrant> {
-  const encodedName =
-    requireHttp(context).request.get('X-Device-Name') || 'Unknown device';
-  const deviceName = decodePercentEncoding(encodedName)
-    .replace(/\p{Control}/gu, '')
-    .slice(0, 100);
   const id = generateId();
   const now = getInstant(context.clock);
   await context.db.insert(sessions).values({
     id,
     userId: user.id,
-    deviceName,
+    deviceName: readDeviceName(context),
     createdAt: now,
     refreshedAt: now,
   });

@@ -1,6 +1,17 @@
 import { sql } from 'drizzle-orm';
-import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { defineIdColumn, instant } from '../../platform/database/columns';
+import {
+  bigint,
+  index,
+  integer,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  bytea,
+  defineIdColumn,
+  instant,
+} from '../../platform/database/columns';
 
 export const users = pgTable('users', {
   id: defineIdColumn().primaryKey(),
@@ -60,4 +71,28 @@ export const oneTimeCodes = pgTable('one_time_codes', {
 export const signUpInvitations = pgTable('sign_up_invitations', {
   email: text().primaryKey(),
   createdAt: instant().notNull(),
+});
+
+export const passkeys = pgTable(
+  'passkeys',
+  {
+    id: defineIdColumn().primaryKey(),
+    userId: defineUserIdColumn(),
+    name: text().notNull(),
+    credentialId: text().notNull().unique('passkeys_credential'),
+    publicKey: bytea().notNull(),
+    signCount: bigint({ mode: 'number' }).notNull(),
+    /** Identifies the last sign-in request, which alone may be repeated. */
+    replayKeyHash: text(),
+    createdAt: instant().notNull(),
+    lastUsedAt: instant(),
+  },
+  table => [index('passkeys_user').on(table.userId)],
+);
+
+export const passkeyChallenges = pgTable('passkey_challenges', {
+  challengeHash: text().primaryKey(),
+  /** The user who is adding a passkey. Null for a sign-in. */
+  userId: uuid().references(() => users.id, { onDelete: 'cascade' }),
+  expiresAt: instant().notNull(),
 });

@@ -1,4 +1,5 @@
+export { deleteMemberNotifications, listNotifications } from './inbox';
 export { notificationsModule } from './module';
 export { notifyUser } from './notifyUser';
 export { disableEmailNotifications } from './preferences';
-export { notifications } from './tables';
+export { notificationPreferences, notifications } from './tables';

@@ -1,12 +1,11 @@
 import type { NotificationKind } from '@worksprig/core/notifications';
-import { eq } from 'drizzle-orm';
+import { addWorkspaceToLink } from '@worksprig/core/workspaces';
 import type { WorkspaceContext } from '../../platform/context';
-import { matchWorkspace } from '../../platform/database/queries';
 import { buildAppUrl } from '../../platform/http/appUrl';
 import { enqueueUserEmail } from '../../platform/mail/outbox';
 import type { EmailContent } from '../../platform/mail/renderEmail';
 import { getUser } from '../accounts';
-import { buildRecordValues, memberships } from '../workspaces';
+import { buildRecordValues, isMember } from '../workspaces';
 import { buildNotificationEmail } from './emails';
 import { isEmailEnabled } from './preferences';
 import { notifications } from './tables';
@@ -22,6 +21,19 @@ export interface NewNotification {
   emailContent?: EmailContent;
 }
 
+/** Makes the email's links into the app open in this workspace, whichever one is active. */
+function addWorkspaceToActions(
+  { settings, workspace }: WorkspaceContext,
+  content: EmailContent,
+): EmailContent {
+  const appUrl = buildAppUrl(settings, '/');
+  const actions = content.actions?.map(({ label, url }) => ({
+    label,
+    url: url.startsWith(appUrl) ? addWorkspaceToLink(url, workspace.id) : url,
+  }));
+  return { ...content, actions };
+}
+
 /** Notifies a member in the inbox and by email. Does nothing for a user who has left the workspace. */
 export async function notifyUser(
   context: WorkspaceContext,
@@ -29,11 +41,7 @@ export async function notifyUser(
 ): Promise<void> {
   const { db, settings, workspace } = context;
   const { userId, kind, title, body, path } = notification;
-  const membershipCount = await db.$count(
-    memberships,
-    matchWorkspace(context, memberships, eq(memberships.userId, userId)),
-  );
-  if (membershipCount === 0) {
+  if (!(await isMember(context, userId))) {
     return;
   }
   await db
@@ -49,6 +57,9 @@ export async function notifyUser(
         workspaceName: workspace.name,
         url: buildAppUrl(settings, path),
       });
-    await enqueueUserEmail(context, { to: user.email, content });
+    await enqueueUserEmail(context, {
+      to: user.email,
+      content: addWorkspaceToActions(context, content),
+    });
   }
 }

@@ -18,12 +18,7 @@ export const notifications = pgTable(
   },
   table => [
     defineWorkspaceKey(table),
-    index('notifications_inbox').on(
-      table.userId,
-      table.workspaceId,
-      table.createdAt,
-      table.id,
-    ),
+    index('notifications_inbox').on(table.userId, table.createdAt, table.id),
   ],
 );
 

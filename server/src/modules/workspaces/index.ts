@@ -1,11 +1,21 @@
+export { authenticateApiKey, isApiKeySecret } from './apiKeys';
 export {
   buildRecordValues,
   createMemberContext,
   createWorkspaceContext,
 } from './contexts';
-export { addMember, getMember, listMembers } from './members';
+export { buildMemberRemovedEmail } from './emails';
+export {
+  addMember,
+  deleteMembership,
+  getMember,
+  isMember,
+  listMembers,
+} from './members';
 export { workspacesModule } from './module';
-export { memberships, workspaces } from './tables';
+export { consumeInvitation, hasOpenInvitation } from './receivedInvitations';
+export { lockMembers, lockMembersAsOwner, transferOwnership } from './roles';
+export { apiKeys, invitations, memberships, workspaces } from './tables';
 export {
   consumeFreeMailQuota,
   enqueueWorkspaceEmail,

@@ -8,6 +8,10 @@ import { users } from '../accounts';
 import { buildRecordValues } from './contexts';
 import { memberships } from './tables';
 
+export function matchMembership(context: WorkspaceContext, userId: string) {
+  return matchWorkspace(context, memberships, eq(memberships.userId, userId));
+}
+
 function selectMembers({ db }: WorkspaceContext) {
   return db
     .select({
@@ -38,7 +42,7 @@ export async function getMember(
   userId: string,
 ): Promise<Member> {
   const rows = await selectMembers(context).where(
-    matchWorkspace(context, memberships, eq(memberships.userId, userId)),
+    matchMembership(context, userId),
   );
   return requireRow(rows, 'member');
 }
@@ -51,4 +55,21 @@ export async function addMember(
     .insert(memberships)
     .values({ ...buildRecordValues(context), userId, role: 'member' })
     .onConflictDoNothing();
+}
+
+export async function isMember(
+  context: WorkspaceContext,
+  userId: string,
+): Promise<boolean> {
+  return (
+    (await context.db.$count(memberships, matchMembership(context, userId))) > 0
+  );
+}
+
+/** Also deletes the member's API keys, by their foreign key. */
+export async function deleteMembership(
+  context: WorkspaceContext,
+  userId: string,
+): Promise<void> {
+  await context.db.delete(memberships).where(matchMembership(context, userId));
 }

@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm';
 import {
   boolean,
   check,
+  foreignKey,
   index,
   integer,
   pgTable,
@@ -11,7 +12,11 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { defineIdColumn, instant } from '../../platform/database/columns';
+import {
+  defineIdColumn,
+  defineWorkspaceKey,
+  instant,
+} from '../../platform/database/columns';
 import { generateToken } from '../../platform/tokens';
 import { defineUserIdColumn, users } from '../accounts/tables';
 
@@ -68,5 +73,40 @@ export const memberships = pgTable(
     uniqueIndex('memberships_single_owner')
       .on(table.workspaceId)
       .where(sql`${table.role} = 'owner'`),
+  ],
+);
+
+/** Deleted when accepted, declined or revoked. */
+export const invitations = pgTable(
+  'invitations',
+  {
+    ...defineRecordColumns(),
+    email: text().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  table => [
+    defineWorkspaceKey(table),
+    uniqueIndex('invitations_email').on(table.email, table.workspaceId),
+  ],
+);
+
+export const apiKeys = pgTable(
+  'api_keys',
+  {
+    ...defineRecordColumns(),
+    userId: uuid().notNull(),
+    label: text().notNull(),
+    prefix: text().notNull(),
+    hash: text().notNull().unique('api_keys_hash'),
+    lastUsedAt: instant(),
+    revokedAt: instant(),
+  },
+  table => [
+    defineWorkspaceKey(table),
+    foreignKey({
+      name: 'api_keys_membership',
+      columns: [table.workspaceId, table.userId],
+      foreignColumns: [memberships.workspaceId, memberships.userId],
+    }).onDelete('cascade'),
   ],
 );
