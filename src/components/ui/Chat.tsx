@@ -8,8 +8,14 @@ import { useOfflineReason } from './OnlineButton';
 import { Text } from './Text';
 import { useRefreshControl } from './useRefreshControl';
 
+interface ChatThreadProps {
+  /** Set to false while earlier messages are added above, so that the thread does not jump to its end. */
+  isFollowing?: boolean;
+  children: ReactNode;
+}
+
 /** A scrolling conversation that follows its last message. */
-export function ChatThread({ children }: { children: ReactNode }) {
+export function ChatThread({ isFollowing = true, children }: ChatThreadProps) {
   const scrollView = useRef<ScrollView>(null);
   return (
     <ScrollView
@@ -18,7 +24,7 @@ export function ChatThread({ children }: { children: ReactNode }) {
       refreshControl={useRefreshControl(useDataScope().refreshQueries)}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={() =>
-        scrollView.current?.scrollToEnd({ animated: false })
+        isFollowing && scrollView.current?.scrollToEnd({ animated: false })
       }
       contentContainerClassName="grow"
     >
