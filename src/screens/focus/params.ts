@@ -1,3 +1,4 @@
 export type FocusParams = {
   Focus: { tab?: 'timer' | 'habits' | 'coach' } | undefined;
+  FocusHistory: undefined;
 };

@@ -1,3 +1,19 @@
-import type { ScreensByDestination } from '../../navigation/defineScreen';
+import {
+  defineScreen,
+  type ScreensByDestination,
+} from '../../navigation/defineScreen';
 
-export const focusScreens: ScreensByDestination = {};
+export const focusScreens: ScreensByDestination = {
+  Focus: [
+    defineScreen(
+      'Focus',
+      'focus',
+      async () => (await import('./FocusScreen')).FocusScreen,
+    ),
+    defineScreen(
+      'FocusHistory',
+      'focus/history',
+      async () => (await import('./FocusHistoryScreen')).FocusHistoryScreen,
+    ),
+  ],
+};
