@@ -1,4 +1,5 @@
 import type { Desktop } from '../src/services/desktop';
+import { subscribeToUpdates } from './updates';
 
 export const desktop: Desktop = {
   subscribeToKeys(listener) {
@@ -19,6 +20,8 @@ export const desktop: Desktop = {
     window.addEventListener('keydown', handleKeyDown, true);
     return () => window.removeEventListener('keydown', handleKeyDown, true);
   },
+
+  subscribeToUpdates,
 
   confirmBeforeClose() {
     const preventUnload = (event: BeforeUnloadEvent) => event.preventDefault();

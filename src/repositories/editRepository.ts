@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { Problem } from '@worksprig/core/common';
 import type { LocalFile } from '../services/files';
 import { writeEvictingCaches } from './responseCache';
-import { buildStorageKey, listKeys, removeKeys } from './storage';
+import { buildStorageKey, listKeys, listValues, removeKeys } from './storage';
 
 const NAMESPACE = 'edit';
 
@@ -42,12 +42,12 @@ export function createEditRepository(scope: string[]) {
     buildStorageKey(NAMESPACE, ...scope, editId);
   return {
     async list(): Promise<QueuedEdit[]> {
-      const entries = await AsyncStorage.multiGet(
-        await listKeys(buildStorageKey(NAMESPACE, ...scope)),
+      const edits = await listValues<QueuedEdit>(
+        buildStorageKey(NAMESPACE, ...scope),
       );
-      return entries
-        .flatMap(([, json]): QueuedEdit[] => (json ? [JSON.parse(json)] : []))
-        .sort((first, second) => first.sequenceNumber - second.sequenceNumber);
+      return edits.sort(
+        (first, second) => first.sequenceNumber - second.sequenceNumber,
+      );
     },
     write: (edit: QueuedEdit) =>
       writeEvictingCaches(buildKey(edit.id), JSON.stringify(edit)),

@@ -17,4 +17,7 @@ export interface Desktop {
 
   /** Makes the browser ask before closing the tab, until the returned function is called. */
   confirmBeforeClose(): Unsubscribe;
+
+  /** Installs the app for offline use, and calls `listener` when a new version is ready to replace it. */
+  subscribeToUpdates(listener: (applyUpdate: () => void) => void): Unsubscribe;
 }

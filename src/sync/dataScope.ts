@@ -1,4 +1,9 @@
-import { hashKey, onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  hashKey,
+  onlineManager,
+  QueryClient,
+  type Query,
+} from '@tanstack/react-query';
 import {
   ApiError,
   hasStatus,
@@ -12,7 +17,11 @@ import type {
 } from '@worksprig/core/common';
 import type { CallOperation } from '../api/clients';
 import { createEditRepository } from '../repositories/editRepository';
-import { createResponseCache } from '../repositories/responseCache';
+import {
+  CONTINUATION_SUFFIX,
+  createResponseCache,
+} from '../repositories/responseCache';
+import { KEY_SEPARATOR } from '../repositories/storage';
 import type { Services } from '../services/services';
 import { startConnectivityMonitor } from './connectivity';
 import { createEditQueue } from './editQueue';
@@ -21,7 +30,12 @@ export function getCacheName<O extends Operation>(
   operation: O,
   input: OperationInput<O>,
 ): string {
-  return hashKey([operation.name, input]);
+  const { cursor } = input as { cursor?: string };
+  return [
+    operation.name,
+    hashKey([input]),
+    ...(cursor ? [CONTINUATION_SUFFIX] : []),
+  ].join(KEY_SEPARATOR);
 }
 
 /** The queries, cache and edit queue of one user in one workspace on one server. */
@@ -33,6 +47,7 @@ export function createDataScope(
   const { api, crashReporter } = services;
   const storageScope = [api.serverUrl, userId, workspaceId ?? ''];
   const cache = createResponseCache(storageScope);
+  let isStopped = false;
   const queryClient = new QueryClient({
     defaultOptions: {
       // The HTTP client retries, and `read` serves the cache while offline.
@@ -88,9 +103,12 @@ export function createDataScope(
     }
     try {
       const output = await call(operation, input);
-      cache
-        .write(getCacheName(operation, input), output)
-        .catch(crashReporter.recordError);
+      // A response that arrives after sign-out must not refill the cleared cache.
+      if (!isStopped) {
+        cache
+          .write(getCacheName(operation, input), output, input)
+          .catch(crashReporter.recordError);
+      }
       return output;
     } catch (error) {
       if (isRetryableError(error)) {
@@ -104,10 +122,15 @@ export function createDataScope(
   }
 
   /** Refetches the queries on screen. The others refetch when their screen regains the focus. */
-  const refreshQueries = () =>
-    queryClient.invalidateQueries({
-      predicate: query => !query.meta?.isUnaffectedByWrites,
+  function refreshQueries(): Promise<void> {
+    const predicate = (query: Query) => !query.meta?.isUnaffectedByWrites;
+    // Invalidation would reuse a first load in flight, whose response may predate the write.
+    queryClient.cancelQueries({
+      type: 'active',
+      predicate: query => predicate(query) && query.state.data === undefined,
     });
+    return queryClient.invalidateQueries({ predicate });
+  }
 
   const editQueue = createEditQueue({
     ...services,
@@ -117,11 +140,13 @@ export function createDataScope(
   });
 
   function start(): () => void {
+    isStopped = false;
     const stopFunctions = [
       startConnectivityMonitor(services),
       editQueue.start(),
     ];
     return () => {
+      isStopped = true;
       stopFunctions.forEach(stop => stop());
       queryClient.clear();
     };

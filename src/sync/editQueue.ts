@@ -1,11 +1,6 @@
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import {
-  ApiError,
-  getBackoffMs,
-  getErrorMessage,
-  NetworkError,
-} from '@worksprig/core/client';
-import type { Operation, Problem } from '@worksprig/core/common';
+import { ApiError, getBackoffMs } from '@worksprig/core/client';
+import type { Operation } from '@worksprig/core/common';
 import type { CallOperation } from '../api/clients';
 import type {
   EditRepository,
@@ -13,7 +8,7 @@ import type {
 } from '../repositories/editRepository';
 import type { Services } from '../services/services';
 import { createEditStore, type NewEdit } from './editStore';
-import { sendEdit } from './sendEdit';
+import { getPermanentProblem, sendEdit } from './sendEdit';
 
 const RETRY_DELAY_MS = 2000;
 // How long a form waits for the server before it reports the edit as queued.
@@ -33,24 +28,6 @@ export interface EditQueueState {
   pendingEdits: QueuedEdit[];
   /** Edits that the server has accepted, until the queries on screen include them. */
   acceptedEdits: (QueuedEdit & { output: unknown })[];
-}
-
-/** Returns undefined for a failure that a later attempt may not meet. */
-function getPermanentProblem(error: unknown): Problem | undefined {
-  if (error instanceof ApiError) {
-    const { status } = error.problem;
-    return status === 401 || status === 429 || status > 500
-      ? undefined
-      : error.problem;
-  }
-  return error instanceof NetworkError
-    ? undefined
-    : {
-        title: 'Error',
-        status: 0,
-        code: 'client_error',
-        detail: getErrorMessage(error),
-      };
 }
 
 /** Stores each edit before it is sent, and replays in order whenever the server is reachable. */
@@ -73,9 +50,10 @@ export function createEditQueue({
     listeners.forEach(listener => listener());
   }
 
-  const store = createEditStore(repository, runExclusive, pendingEdits =>
-    setState({ pendingEdits }),
-  );
+  const store = createEditStore(repository, runExclusive, {
+    onChange: pendingEdits => setState({ pendingEdits }),
+    onExternalRemoval: refreshQueries,
+  });
 
   async function releaseUploads(edits: QueuedEdit[]) {
     const uploads = edits.flatMap(edit => Object.entries(edit.uploads));
@@ -99,7 +77,7 @@ export function createEditQueue({
     }
     setState({ acceptedEdits: [...state.acceptedEdits, { ...edit, output }] });
     await store.complete(edit, output);
-    await releaseUploads([edit]);
+    await releaseUploads([edit]).catch(crashReporter.recordError);
     return true;
   }
 
@@ -153,7 +131,7 @@ export function createEditQueue({
 
     /** Resolves once the edit is stored. A rejection by the server parks it. */
     async enqueue<O extends Operation>(newEdit: NewEdit<O>): Promise<void> {
-      await store.append(newEdit);
+      await store.append(newEdit, { mayMerge: true });
       replay();
     },
 
@@ -161,7 +139,8 @@ export function createEditQueue({
     async submit<O extends Operation>(
       newEdit: NewEdit<O>,
     ): Promise<'sent' | 'queued'> {
-      const { id } = await store.append(newEdit);
+      // A merge would put an earlier edit, which the form does not hold, at risk of the removal below.
+      const { id } = await store.append(newEdit, { mayMerge: false });
       await new Promise<void>(resolve => {
         const timer = setTimeout(resolve, SUBMIT_TIMEOUT_MS);
         replay().then(() => resolve(clearTimeout(timer)));
@@ -169,6 +148,7 @@ export function createEditQueue({
       const edit = state.pendingEdits.find(candidate => candidate.id === id);
       if (edit?.problem) {
         await store.remove(candidate => candidate.id === id);
+        replay();
         throw new ApiError(edit.problem);
       }
       return edit ? 'queued' : 'sent';

@@ -28,22 +28,37 @@ function canMerge(previous: QueuedEdit, next: NewEdit): boolean {
   return (
     !previous.wasSent &&
     previous.operationName === next.operation.name &&
+    getVersion(previous.input) !== undefined &&
     getVersion(next.input) !== undefined
   );
+}
+
+interface EditStoreListeners {
+  onChange(edits: QueuedEdit[]): void;
+  /** Called when another browser tab has sent or discarded an edit. */
+  onExternalRemoval(): void;
 }
 
 /** State changes of the stored queue. Each is atomic across browser tabs, and reports the new list. */
 export function createEditStore(
   repository: EditRepository,
   runExclusive: RunExclusive,
-  onChange: (edits: QueuedEdit[]) => void,
+  { onChange, onExternalRemoval }: EditStoreListeners,
 ) {
+  let reportedEdits: QueuedEdit[] = [];
+
   function updateEdits<Result>(
     change: (edits: QueuedEdit[]) => Promise<Result>,
   ): Promise<Result> {
     return runExclusive('edit-storage', async () => {
-      const result = await change(await repository.list());
-      onChange(await repository.list());
+      const storedEdits = await repository.list();
+      const storedIds = new Set(storedEdits.map(({ id }) => id));
+      if (reportedEdits.some(({ id }) => !storedIds.has(id))) {
+        onExternalRemoval();
+      }
+      const result = await change(storedEdits);
+      reportedEdits = await repository.list();
+      onChange(reportedEdits);
       return result;
     });
   }
@@ -51,14 +66,14 @@ export function createEditStore(
   return {
     reload: () => updateEdits(async edits => edits),
 
-    append: (newEdit: NewEdit) =>
+    append: (newEdit: NewEdit, { mayMerge }: { mayMerge: boolean }) =>
       updateEdits(async edits => {
         const { operation, input, recordId, label, uploads } = newEdit;
         const previous = edits
           .filter(edit => edit.recordId === recordId)
           .at(-1);
         const edit: QueuedEdit =
-          previous && canMerge(previous, newEdit)
+          mayMerge && previous && canMerge(previous, newEdit)
             ? {
                 ...previous,
                 label,
@@ -134,14 +149,13 @@ export function createEditStore(
       updateEdits(async edits => {
         const edit = edits.find(({ id, problem }) => id === editId && problem);
         if (edit) {
-          const input = { ...edit.input, ...inputChanges };
-          await repository.write({
-            ...edit,
-            input,
+          // An unchanged edit keeps its key, since the server may have applied it before the failure.
+          const revision = inputChanges && {
+            input: { ...edit.input, ...inputChanges },
             idempotencyKey: generateId(),
             wasSent: false,
-            problem: undefined,
-          });
+          };
+          await repository.write({ ...edit, ...revision, problem: undefined });
         }
       }),
 

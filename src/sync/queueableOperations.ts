@@ -9,3 +9,15 @@ export const QUEUEABLE_OPERATIONS: readonly Operation[] = [
   ...QUEUEABLE_DESIGN_OPERATIONS,
   ...QUEUEABLE_HABIT_OPERATIONS,
 ];
+
+export function getQueueableOperation(operationName: string): Operation {
+  const operation = QUEUEABLE_OPERATIONS.find(
+    ({ name }) => name === operationName,
+  );
+  if (!operation) {
+    throw new Error(
+      `Operation ${operationName} is not in QUEUEABLE_OPERATIONS`,
+    );
+  }
+  return operation;
+}

@@ -1,5 +1,6 @@
 export * from './contactSchemas';
 export * from './display';
+export * from './edits';
 export * from './followUpOperations';
 export * from './followUpSchemas';
 export * from './matching';

@@ -11,6 +11,8 @@ import {
   tagSchema,
 } from './contactSchemas';
 
+export const MAX_SEGMENT_RULE_COUNT = 30;
+
 export const TEXT_RULE_FIELDS = [
   'email',
   'firstName',
@@ -64,7 +66,7 @@ export const segmentRuleSchema = z.discriminatedUnion('field', [
 export const segmentFieldsSchema = z.object({
   name: defineRequiredText(100),
   match: z.enum(['all', 'any']),
-  rules: z.array(segmentRuleSchema).max(30),
+  rules: z.array(segmentRuleSchema).max(MAX_SEGMENT_RULE_COUNT),
 });
 
 export const segmentCriteriaSchema = z.object({
@@ -80,4 +82,5 @@ export const segmentSchema = segmentFieldsSchema.extend({
 export type ActivityRuleField = (typeof ACTIVITY_RULE_FIELDS)[number];
 export type Segment = z.infer<typeof segmentSchema>;
 export type SegmentCriteria = z.infer<typeof segmentCriteriaSchema>;
+export type SegmentFields = z.infer<typeof segmentFieldsSchema>;
 export type SegmentRule = z.infer<typeof segmentRuleSchema>;

@@ -1,12 +1,14 @@
 import * as z from 'zod';
 import {
   ALL_CALLERS,
+  APP_AND_KEY,
   defineOperation,
   definePage,
   idSchema,
   pageInputSchema,
   recordLinkSchema,
 } from '../common';
+import { consentSchema } from './contactSchemas';
 
 export const TIMELINE_KINDS = [
   'opted_in',
@@ -47,4 +49,28 @@ export const listContactTimeline = defineOperation({
   effect: 'read',
   input: pageInputSchema.extend({ id: idSchema }),
   output: definePage(timelineEntrySchema),
+});
+
+export const listConsentHistory = defineOperation({
+  name: 'contacts_consent_history',
+  summary:
+    'List every consent change of a contact with its evidence, newest first',
+  method: 'GET',
+  path: '/contacts/{id}/consent-history',
+  access: 'member',
+  callers: APP_AND_KEY,
+  effect: 'read',
+  input: pageInputSchema.extend({ id: idSchema }),
+  output: definePage(
+    z.object({
+      id: z.string(),
+      consent: consentSchema,
+      source: z.string(),
+      /** The text that the person agreed to. */
+      wording: z.string().nullable(),
+      /** Set when the change concerns the address of a merged duplicate. */
+      mergedEmail: z.string().nullable(),
+      createdAt: z.string(),
+    }),
+  ),
 });

@@ -2,6 +2,7 @@ import { suggestSlug, type OperationInput } from '@worksprig/core/common';
 import { createContact, createSegment } from '@worksprig/core/contacts';
 import { runOperation } from '../../../server/src/platform/http/execute';
 import { rewindClock, type Demo } from './demoWorkspace';
+import { seedFollowUps } from './followUps';
 
 type NewContact = OperationInput<typeof createContact>;
 
@@ -48,6 +49,8 @@ const FEATURED_CONTACTS: NewContact[] = [
     firstName: 'Omar',
     lastName: 'Haddad',
     email: 'omar@example.org',
+    phone: '+44 7700 900456',
+    customFields: { City: 'Bath', Company: 'Haddad & Lane Architects' },
     tags: ['retreat'],
     ...OPTED_IN,
   },
@@ -57,6 +60,9 @@ const FEATURED_CONTACTS: NewContact[] = [
     email: 'zoe@example.com',
     phone: '+44 7700 900123',
     tags: ['student', 'vip'],
+    notes:
+      'Prefers the early class. Recovering from a wrist injury, so offer forearm variations.',
+    customFields: { City: 'Bristol', Membership: 'Annual' },
     ...OPTED_IN,
   },
 ];
@@ -87,11 +93,13 @@ function generateContact(index: number): NewContact {
     lastName,
     email,
     tags: TAG_SETS[index % TAG_SETS.length],
+    customFields: { City: index % 3 === 0 ? 'Bath' : 'Bristol' },
     ...(index % 7 !== 0 && OPTED_IN),
   };
 }
 
-export async function seedContacts({ owner }: Demo): Promise<void> {
+export async function seedContacts(demo: Demo): Promise<void> {
+  const { owner } = demo;
   const generatedContacts = Array.from(
     { length: GENERATED_CONTACT_COUNT },
     (_, index) => generateContact(index),
@@ -101,7 +109,15 @@ export async function seedContacts({ owner }: Demo): Promise<void> {
     const ageInDays = 10 + (contacts.length - index) / 2;
     await runOperation(rewindClock(owner, ageInDays), createContact, contact);
   }
+  await seedFollowUps(demo);
   await runOperation(owner, createSegment, { name: 'Everyone' });
+  await runOperation(owner, createSegment, {
+    name: 'Bath, not yet on a retreat',
+    rules: [
+      { field: 'custom', name: 'City', op: 'equals', value: 'Bath' },
+      { field: 'tag', op: 'lacks', value: 'retreat' },
+    ],
+  });
   await runOperation(owner, createSegment, {
     name: 'Retreat guests',
     rules: [{ field: 'tag', op: 'has', value: 'retreat' }],

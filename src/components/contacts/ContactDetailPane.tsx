@@ -1,93 +1,60 @@
-import { useNavigation } from '@react-navigation/native';
 import { joinDetails } from '@worksprig/core/common';
+import { getContactName } from '@worksprig/core/contacts';
+import { View } from 'react-native';
 import {
-  CONSENT_LABELS,
-  getContactName,
-  type Contact,
-} from '@worksprig/core/contacts';
-import { useContactEdits } from '../../hooks/contacts/useContactEdits';
-import { useContact } from '../../hooks/contacts/useContacts';
-import { useAction } from '../../hooks/useAction';
-import { formatDateTime } from '../../utils/dates';
-import {
-  ActionMenu,
-  Badge,
-  Card,
-  IconButton,
-  Page,
-  QueryView,
-  Text,
-  useConfirm,
-  type DetailPaneProps,
-} from '../ui';
-import { CONSENT_STATUSES } from './consentStatus';
+  useContact,
+  useIsUnsyncedContact,
+} from '../../hooks/contacts/useContacts';
+import { useIsWide } from '../../hooks/useIsWide';
+import { Avatar, Notice, Page, QueryView, type DetailPaneProps } from '../ui';
+import { BounceNotice, ConsentCard } from './ConsentCard';
+import { ContactActionPills } from './ContactActionPills';
+import { ContactDetailActions } from './ContactDetailActions';
+import { ContactFieldsCard } from './ContactFieldsCard';
 import { ContactTimeline } from './ContactTimeline';
+import { ContactFollowUpsCard } from './followUps/ContactFollowUpsCard';
+
+const HALF_WIDTH_CARD_CLASS = 'min-w-64 flex-1';
 
 export function ContactDetailPane({ id, onClose }: DetailPaneProps) {
-  const navigation = useNavigation();
-  const confirm = useConfirm();
-  const { removeContact } = useContactEdits();
-  const deleteContact = useAction(async (contact: Contact) => {
-    const title = `Delete ${getContactName(contact)}?`;
-    if (
-      await confirm({
-        title,
-        message: 'This can’t be undone.',
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      })
-    ) {
-      await removeContact(contact);
-      onClose();
-    }
-  });
-
+  const isWide = useIsWide();
+  const isUnsynced = useIsUnsyncedContact(id);
   return (
     <QueryView query={useContact(id)} pageTitle="Contact">
       {contact => (
         <Page
           title={getContactName(contact)}
-          subtitle={joinDetails(contact.email, contact.phone)}
+          subtitle={joinDetails(contact.email, isWide && contact.phone)}
+          leading={isWide && <Avatar name={getContactName(contact)} isLarge />}
           actions={
-            <>
-              <IconButton
-                icon="pencil-outline"
-                label="Edit"
-                onPress={() => navigation.navigate('ContactForm', { id })}
-              />
-              <ActionMenu
-                title={getContactName(contact)}
-                actions={[
-                  {
-                    label: 'Delete',
-                    icon: 'trash-can-outline',
-                    isDestructive: true,
-                    onPress: () => deleteContact.run(contact),
-                  },
-                ]}
-              />
-            </>
+            <ContactDetailActions
+              contact={contact}
+              canMerge={!isUnsynced}
+              onDeleted={onClose}
+            />
           }
         >
-          <Card
-            overline="Consent"
-            action={
-              <Badge
-                label={CONSENT_LABELS[contact.consent]}
-                status={CONSENT_STATUSES[contact.consent]}
+          {isUnsynced ? (
+            <Notice message="This contact is saved on this device. Follow-ups and the timeline appear once it has synced." />
+          ) : (
+            <ContactActionPills contact={contact} />
+          )}
+          <BounceNotice bounceCount={contact.bounceCount} />
+          <View className="flex-row flex-wrap gap-3">
+            <ConsentCard
+              contact={contact}
+              hasHistory={!isUnsynced}
+              className={HALF_WIDTH_CARD_CLASS}
+            />
+            {!isUnsynced && (
+              <ContactFollowUpsCard
+                contactId={id}
+                className={HALF_WIDTH_CARD_CLASS}
               />
-            }
-          >
-            <Text variant="label">
-              {contact.consentSource || 'No consent recorded'}
-            </Text>
-            {contact.consentAt ? (
-              <Text variant="small" tone="muted">
-                {formatDateTime(contact.consentAt)}
-              </Text>
-            ) : null}
-          </Card>
-          <ContactTimeline contactId={id} />
+            )}
+          </View>
+          <ContactFieldsCard contact={contact} />
+          {!isUnsynced && <ContactTimeline contactId={id} />}
         </Page>
       )}
     </QueryView>

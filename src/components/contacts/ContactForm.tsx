@@ -2,6 +2,8 @@ import {
   CONSENT_LABELS,
   CONSENT_SOURCE_MESSAGE,
   contactFieldsSchema,
+  diffCustomFields,
+  EMPTY_CONTACT_FIELDS,
   lacksConsentSource,
   type Contact,
   type ContactFields,
@@ -19,23 +21,37 @@ import {
   TagsField,
   TextField,
 } from '../ui';
+import { CustomFieldsEditor } from './CustomFieldsEditor';
 
-const NEW_CONTACT: ContactFields = {
-  email: '',
-  firstName: '',
-  lastName: '',
-  phone: null,
-  tags: [],
-  notes: '',
-  customFields: {},
-  consent: 'unknown',
-  consentSource: '',
-};
+/** The form shows the source of an opt-in only, so no other source may be sent or offered as one. */
+function omitHiddenSource(fields: ContactFields): ContactFields {
+  return fields.consent === 'opted_in'
+    ? fields
+    : { ...fields, consentSource: '' };
+}
 
-const contactFormSchema = contactFieldsSchema.refine(
-  fields => !lacksConsentSource(fields),
-  { path: ['consentSource'], error: CONSENT_SOURCE_MESSAGE },
-);
+const contactFormSchema = contactFieldsSchema
+  .refine(fields => !lacksConsentSource(fields), {
+    path: ['consentSource'],
+    error: CONSENT_SOURCE_MESSAGE,
+  })
+  .transform(omitHiddenSource);
+
+function pickContactChanges(
+  fields: ContactFields,
+  original: ContactFields,
+): Partial<ContactFields> {
+  const changes = pickChangedFields(fields, original);
+  return changes.customFields
+    ? {
+        ...changes,
+        customFields: diffCustomFields(
+          original.customFields,
+          changes.customFields,
+        ),
+      }
+    : changes;
+}
 
 export function ContactForm({
   contact,
@@ -46,22 +62,42 @@ export function ContactForm({
 }) {
   const { addContact, changeContact } = useContactEdits();
   // Compared with the contact as it was opened, so that another device's change is not reverted.
-  const [initialValues] = useState<ContactFields>(contact ?? NEW_CONTACT);
+  const [initialValues] = useState(
+    omitHiddenSource(contact ?? EMPTY_CONTACT_FIELDS),
+  );
   const form = useForm({
     schema: contactFormSchema,
     initialValues,
     async onSubmit(fields) {
-      const outcome = await (contact
-        ? changeContact(contact, pickChangedFields(fields, initialValues))
-        : addContact(fields));
-      showToast(outcome === 'sent' ? 'Contact saved' : 'Saved on this device');
+      const changes = pickContactChanges(fields, initialValues);
+      if (Object.keys(changes).length > 0) {
+        const outcome = await (contact
+          ? changeContact(contact, changes)
+          : addContact(fields));
+        showToast(
+          outcome === 'sent' ? 'Contact saved' : 'Saved on this device',
+        );
+      }
       onSaved();
     },
   });
+  const { email, consent } = form.values;
+  const losesOptIn =
+    initialValues.consent === 'opted_in' &&
+    email.trim().toLowerCase() !== initialValues.email;
 
   return (
     <FormPage form={form} title={contact ? 'Edit contact' : 'New contact'}>
-      <TextField name="email" label="Email" kind="email" />
+      <TextField
+        name="email"
+        label="Email"
+        kind="email"
+        hint={
+          losesOptIn
+            ? 'The opt-in was given for the old address, so consent will be reset.'
+            : undefined
+        }
+      />
       <TextField name="firstName" label="First name" kind="name" />
       <TextField name="lastName" label="Last name" kind="name" />
       <TextField name="phone" label="Phone" kind="phone" />
@@ -72,11 +108,15 @@ export function ContactForm({
         <SegmentedField
           name="consent"
           label="Email consent"
-          hint="Campaigns go only to people who opted in."
+          hint={
+            consent === 'unsubscribed'
+              ? 'You can’t undo this. Only they can opt in again, through a sign-up form.'
+              : 'Campaigns go only to people who opted in.'
+          }
           options={buildOptions(CONSENT_LABELS)}
         />
       )}
-      {form.values.consent === 'opted_in' && (
+      {consent === 'opted_in' && (
         <TextField
           name="consentSource"
           label="Consent source"
@@ -84,6 +124,7 @@ export function ContactForm({
         />
       )}
       <TextField name="notes" label="Notes" multiline />
+      <CustomFieldsEditor />
     </FormPage>
   );
 }

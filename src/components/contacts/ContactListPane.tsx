@@ -1,25 +1,28 @@
-import { useNavigation } from '@react-navigation/native';
 import { formatCount, formatNumber, joinDetails } from '@worksprig/core/common';
 import { countContacts, type ContactFilter } from '@worksprig/core/contacts';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useContacts } from '../../hooks/contacts/useContacts';
+import { useContactSelection } from '../../hooks/contacts/useContactSelection';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOperationQuery } from '../../hooks/useOperationQuery';
 import {
   Button,
-  EmptyState,
   IconButton,
   Page,
   PagedList,
   SearchInput,
   type ListPaneProps,
 } from '../ui';
+import { BulkActions } from './BulkActions';
 import { ContactFilters } from './ContactFilters';
+import { ContactListActions, ContactShortcuts } from './ContactListActions';
+import { NoContacts, NoMatchingContacts } from './ContactListEmptyStates';
 import { ContactRow } from './ContactRow';
 
 export function ContactListPane({ selectedId, onOpen }: ListPaneProps) {
-  const navigation = useNavigation();
+  const isOnline = useIsOnline();
   const [searchText, setSearchText] = useState('');
   const [pillFilter, setPillFilter] = useState<ContactFilter>({});
   const filter = {
@@ -30,40 +33,64 @@ export function ContactListPane({ selectedId, onOpen }: ListPaneProps) {
   const counts = useOperationQuery(countContacts, pillFilter, {
     keepsPreviousData: true,
   }).data;
+  const { target, ...selection } = useContactSelection(filter, contacts);
 
   const isFiltered = Object.values(filter).some(Boolean);
   const hasNoContacts =
     !isFiltered && contacts.items?.length === 0 && !counts?.total;
-  const openForm = () => navigation.navigate('ContactForm');
-  const openImport = () => navigation.navigate('NewContactImport');
+
+  function describeCounts() {
+    if (!isOnline) {
+      return (
+        contacts.items &&
+        `${formatCount(contacts.items.length, 'person', 'people')} on this device`
+      );
+    }
+    return counts?.total
+      ? joinDetails(
+          formatCount(counts.total, 'person', 'people'),
+          `${formatNumber(counts.optedIn)} opted in`,
+        )
+      : undefined;
+  }
+
+  const headerProps = target
+    ? {
+        title: `${formatNumber(target.count)} selected`,
+        actions: (
+          <>
+            <Button
+              label="Select all"
+              variant="link"
+              className="px-2"
+              onPress={selection.selectAll}
+            />
+            <IconButton
+              icon="close"
+              label="Cancel selection"
+              onPress={selection.endSelection}
+            />
+          </>
+        ),
+      }
+    : {
+        title: 'Contacts',
+        actions: !hasNoContacts && (
+          <ContactListActions
+            filter={filter}
+            onSelect={selection.startSelection}
+          />
+        ),
+      };
 
   return (
     <Page
-      title="Contacts"
-      subtitle={
-        counts?.total
-          ? joinDetails(
-              formatCount(counts.total, 'person', 'people'),
-              `${formatNumber(counts.optedIn)} opted in`,
-            )
-          : undefined
-      }
+      {...headerProps}
+      subtitle={describeCounts()}
       layout="fill"
-      actions={
-        !hasNoContacts && (
-          <>
-            <IconButton
-              icon="tray-arrow-down"
-              label="Import contacts"
-              onPress={openImport}
-            />
-            <IconButton
-              icon="plus"
-              label="Add contact"
-              variant="primary"
-              onPress={openForm}
-            />
-          </>
+      footer={
+        target && (
+          <BulkActions target={target} onDone={selection.endSelection} />
         )
       }
     >
@@ -78,37 +105,24 @@ export function ContactListPane({ selectedId, onOpen }: ListPaneProps) {
         </View>
       )}
       <PagedList
+        // A new filter starts at the top of its results.
+        key={JSON.stringify(filter)}
         query={contacts}
+        header={hasNoContacts || filter.q ? undefined : <ContactShortcuts />}
         renderRow={contact => (
           <ContactRow
             contact={contact}
-            isSelected={contact.id === selectedId}
-            onPress={() => onOpen(contact.id)}
+            isSelected={
+              selection.isSelected(contact.id) ?? contact.id === selectedId
+            }
+            isChecked={selection.isSelected(contact.id)}
+            onPress={() =>
+              target ? selection.toggleContact(contact.id) : onOpen(contact.id)
+            }
+            onLongPress={() => selection.toggleContact(contact.id)}
           />
         )}
-        empty={
-          hasNoContacts ? (
-            <EmptyState
-              icon="account-multiple-outline"
-              title="No contacts yet"
-              message="Add someone, or bring your list from a spreadsheet or another tool."
-            >
-              <Button label="Add" icon="plus" onPress={openForm} />
-              <Button
-                label="Import"
-                icon="tray-arrow-down"
-                variant="secondary"
-                onPress={openImport}
-              />
-            </EmptyState>
-          ) : (
-            <EmptyState
-              icon="magnify"
-              title="Nobody matches"
-              message="Try other words, or clear the filters."
-            />
-          )
-        }
+        empty={hasNoContacts ? <NoContacts /> : <NoMatchingContacts />}
       />
     </Page>
   );

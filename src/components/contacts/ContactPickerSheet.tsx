@@ -16,6 +16,7 @@ const MAX_VISIBLE_CONTACT_COUNT = 30;
 
 interface ContactPickerSheetProps {
   title?: string;
+  excludedId?: string;
   /** The sheet closes after it. */
   onSelect(contact: Contact): void;
   onClose(): void;
@@ -23,6 +24,7 @@ interface ContactPickerSheetProps {
 
 export function ContactPickerSheet({
   title = 'Choose a contact',
+  excludedId,
   onSelect,
   onClose,
 }: ContactPickerSheetProps) {
@@ -43,7 +45,12 @@ export function ContactPickerSheet({
         value={searchText}
         onChange={setSearchText}
       />
-      <QueryView query={{ ...contacts, data: contacts.items }}>
+      <QueryView
+        query={{
+          ...contacts,
+          data: contacts.items?.filter(({ id }) => id !== excludedId),
+        }}
+      >
         {items => (
           <RowGroup>
             {items.length === 0 && <Text tone="muted">No contacts found.</Text>}

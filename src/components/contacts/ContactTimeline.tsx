@@ -7,7 +7,8 @@ import { usePagedQuery } from '../../hooks/useOperationQuery';
 import type { ColorName } from '../../theme/colors';
 import type { IconName } from '../../theme/iconNames';
 import { formatDateTime } from '../../utils/dates';
-import { Button, Card, QueryView, Row, RowGroup, Text } from '../ui';
+import { Button, Card, Row, RowGroup, Text } from '../ui';
+import { CardPlaceholder } from './CardPlaceholder';
 
 const ENTRY_ICONS: Record<
   TimelineEntry['kind'],
@@ -34,36 +35,37 @@ export function ContactTimeline({ contactId }: { contactId: string }) {
     id: contactId,
     limit: 20,
   });
+  const entries = timeline.items;
   const openLink = useOpenLink();
   return (
     <Card title="Timeline">
-      <QueryView query={{ ...timeline, data: timeline.items }}>
-        {entries => (
-          <RowGroup>
-            {entries.length === 0 && (
-              <Text variant="small" tone="muted">
-                Emails, bookings and agreements will appear here.
-              </Text>
-            )}
-            {entries.map(({ id, kind, title, at, link }) => (
-              <Row
-                key={id}
-                title={title}
-                subtitle={formatDateTime(at)}
-                {...ENTRY_ICONS[kind]}
-                onPress={link ? () => openLink(link) : undefined}
-              />
-            ))}
-            {timeline.hasNextPage && (
-              <Button
-                label="Show earlier"
-                variant="link"
-                onPress={() => timeline.loadNextPage?.()}
-              />
-            )}
-          </RowGroup>
-        )}
-      </QueryView>
+      {entries ? (
+        <RowGroup>
+          {entries.length === 0 && (
+            <Text variant="small" tone="muted">
+              Emails, bookings and agreements will appear here.
+            </Text>
+          )}
+          {entries.map(({ id, kind, title, at, link }) => (
+            <Row
+              key={id}
+              title={title}
+              subtitle={formatDateTime(at)}
+              {...ENTRY_ICONS[kind]}
+              onPress={link ? () => openLink(link) : undefined}
+            />
+          ))}
+          {timeline.hasNextPage && (
+            <Button
+              label="Show earlier"
+              variant="link"
+              onPress={() => timeline.loadNextPage?.()}
+            />
+          )}
+        </RowGroup>
+      ) : (
+        <CardPlaceholder query={timeline} />
+      )}
     </Card>
   );
 }

@@ -3,6 +3,8 @@ export type ContactsParams = {
   ContactForm: { id?: string } | undefined;
   Segments: undefined;
   NewSegment: undefined;
+  SegmentEditor: { id: string };
   FollowUps: undefined;
+  FollowUpDetail: { id: string };
   PendingChanges: undefined;
 };

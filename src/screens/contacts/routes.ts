@@ -6,6 +6,10 @@ import {
 
 const loadContactsScreen = async () =>
   (await import('./ContactsScreen')).ContactsScreen;
+const loadSegmentEditorScreen = async () =>
+  (await import('./SegmentEditorScreen')).SegmentEditorScreen;
+const loadFollowUpsScreen = async () =>
+  (await import('./FollowUpsScreen')).FollowUpsScreen;
 
 export const contactsScreens: ScreensByDestination = {
   Contacts: [
@@ -15,6 +19,27 @@ export const contactsScreens: ScreensByDestination = {
       'ContactForm',
       'contacts/edit',
       async () => (await import('./ContactFormScreen')).ContactFormScreen,
+    ),
+    defineScreen(
+      'Segments',
+      'segments',
+      async () => (await import('./SegmentsScreen')).SegmentsScreen,
+    ),
+    defineScreen('NewSegment', 'segments/new', loadSegmentEditorScreen),
+    defineScreen(
+      'SegmentEditor',
+      RECORD_PATHS.segment,
+      loadSegmentEditorScreen,
+    ),
+    defineScreen('FollowUps', 'follow-ups', loadFollowUpsScreen),
+    defineScreen('FollowUpDetail', RECORD_PATHS.followUp, loadFollowUpsScreen),
+  ],
+  Home: [
+    defineScreen(
+      'PendingChanges',
+      'pending-changes',
+      async () =>
+        (await import('../sync/PendingChangesScreen')).PendingChangesScreen,
     ),
   ],
 };

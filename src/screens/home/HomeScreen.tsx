@@ -1,7 +1,9 @@
 import { formatNumber, joinDetails } from '@worksprig/core/common';
 import { getCredits } from '@worksprig/core/credits';
 import dayjs from 'dayjs';
+import { DueFollowUpsFigure } from '../../components/contacts/followUps/DueFollowUpsFigure';
 import { ModuleTiles } from '../../components/home/ModuleTiles';
+import { SyncStatus } from '../../components/sync/SyncStatus';
 import { FigureCard, Grid, Page, QueryView } from '../../components/ui';
 import { useUser, useWorkspace } from '../../hooks/accounts/useSession';
 import { useOperationQuery } from '../../hooks/useOperationQuery';
@@ -34,10 +36,12 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
               status="success"
               onPress={() => navigation.navigate('Credits')}
             />
+            <DueFollowUpsFigure />
           </Grid>
         )}
       </QueryView>
       <ModuleTiles />
+      <SyncStatus />
     </Page>
   );
 }

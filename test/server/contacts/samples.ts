@@ -54,6 +54,7 @@ export const operationSamples = {
   contacts_create: () => ({ email: 'ada@example.com' }),
   contacts_get: createContactInput,
   contacts_timeline: createContactInput,
+  contacts_consent_history: createContactInput,
   contacts_delete: createContactInput,
   contacts_update: async owner => ({
     ...(await createContactInput(owner)),

@@ -22,7 +22,7 @@ import {
   updateSegment,
 } from './segments';
 import { tagContacts } from './tagContacts';
-import { listConsentTimeline } from './timeline';
+import { listConsentHistory, listConsentTimeline } from './timeline';
 import { createContact, updateContact } from './writeContacts';
 import {
   createFollowUp,
@@ -39,6 +39,7 @@ export const contactsModule: ServerModule = {
     defineHandler(operations.listCustomFields, listCustomFields),
     defineHandler(operations.exportContacts, exportContacts),
     defineHandler(operations.getContact, getContact),
+    defineHandler(operations.listConsentHistory, listConsentHistory),
     defineHandler(operations.createContact, createContact),
     defineHandler(operations.updateContact, updateContact),
     defineHandler(operations.deleteContact, deleteContact),

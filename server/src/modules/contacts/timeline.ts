@@ -1,8 +1,11 @@
-import { joinDetails } from '@worksprig/core/common';
+import { joinDetails, type PageInput } from '@worksprig/core/common';
 import type { Consent, TimelineEntry } from '@worksprig/core/contacts';
 import { eq } from 'drizzle-orm';
+import type { WorkspaceContext } from '../../platform/context';
+import { queryNewestRows } from '../../platform/database/paging';
 import { matchWorkspace } from '../../platform/database/queries';
 import type { TimelineSource } from '../../platform/module';
+import { getContact } from './readContacts';
 import { consentEvents } from './tables';
 
 const CONSENT_ENTRIES: Record<
@@ -36,3 +39,16 @@ export const listConsentTimeline: TimelineSource = async (context, contact) => {
     };
   });
 };
+
+export async function listConsentHistory(
+  context: WorkspaceContext,
+  { id, ...page }: PageInput & { id: string },
+) {
+  await getContact(context, { id });
+  return queryNewestRows(
+    context.db,
+    consentEvents,
+    matchWorkspace(context, consentEvents, eq(consentEvents.contactId, id)),
+    page,
+  );
+}

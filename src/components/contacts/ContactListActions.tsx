@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ContactFilter } from '@worksprig/core/contacts';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { ActionMenu, Button, IconButton } from '../ui';
+import { ExportSheet } from './ExportSheet';
+
+const SHORTCUTS = [
+  { route: 'FollowUps', label: 'Follow-ups', icon: 'flag-outline' },
+  { route: 'Segments', label: 'Segments', icon: 'filter-outline' },
+  {
+    route: 'MailingLists',
+    label: 'Mailing lists',
+    icon: 'format-list-bulleted',
+  },
+] as const;
+
+export function ContactShortcuts() {
+  const navigation = useNavigation();
+  return (
+    <View className="-my-2 flex-row flex-wrap justify-between gap-x-3 px-1">
+      {SHORTCUTS.map(({ route, ...buttonProps }) => (
+        <Button
+          key={route}
+          variant="link"
+          {...buttonProps}
+          onPress={() => navigation.navigate(route)}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function ContactListActions({
+  filter,
+  onSelect,
+}: {
+  filter: ContactFilter;
+  onSelect(): void;
+}) {
+  const navigation = useNavigation();
+  const [isExportOpen, setIsExportOpen] = useState(false);
+  return (
+    <>
+      <ActionMenu
+        label="Select or export contacts"
+        title="Contacts"
+        actions={[
+          {
+            label: 'Select contacts',
+            icon: 'checkbox-multiple-marked-outline',
+            onPress: onSelect,
+          },
+          {
+            label: 'Export as CSV',
+            icon: 'tray-arrow-up',
+            onPress: () => setIsExportOpen(true),
+          },
+        ]}
+      />
+      <IconButton
+        icon="tray-arrow-down"
+        label="Import contacts"
+        onPress={() => navigation.navigate('NewContactImport')}
+      />
+      <IconButton
+        icon="plus"
+        label="Add contact"
+        variant="primary"
+        onPress={() => navigation.navigate('ContactForm')}
+      />
+      {isExportOpen && (
+        <ExportSheet filter={filter} onClose={() => setIsExportOpen(false)} />
+      )}
+    </>
+  );
+}
