@@ -22,6 +22,7 @@ export default defineConfig({
       defineProject('core', { isolate: false }),
       // Test files share loaded modules, but each has its own server and database.
       defineProject('server', { globalSetup, isolate: false }),
+      defineProject('checks', { testTimeout: 600_000, hookTimeout: 900_000 }),
       defineProject('samples', { globalSetup }),
       defineProject('faults', { globalSetup, testTimeout: 600_000 }),
     ],
