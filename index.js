@@ -5,7 +5,9 @@ import { createPhoneServices } from './phone/phoneServices';
 const serverUrl = process.env.WORKSPRIG_SERVER_URL;
 
 if (!serverUrl?.startsWith('https://')) {
-  throw new Error('WORKSPRIG_SERVER_URL must be an https URL when the release bundle is built');
+  throw new Error(
+    'WORKSPRIG_SERVER_URL must be an https URL when the release bundle is built',
+  );
 }
 
 registerApp(createPhoneServices(serverUrl.replace(/\/$/, '')));

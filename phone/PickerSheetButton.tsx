@@ -10,13 +10,24 @@ interface PickerSheetButtonProps {
   children: ReactNode;
 }
 
-export function PickerSheetButton({ children, ...buttonProps }: PickerSheetButtonProps) {
+export function PickerSheetButton({
+  children,
+  ...buttonProps
+}: PickerSheetButtonProps) {
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = () => setIsOpen(false);
   return (
     <>
       <SelectButton {...buttonProps} onPress={() => setIsOpen(true)} />
-      {isOpen && <Sheet title={buttonProps.label} onClose={closeSheet} footer={<Button label="Done" onPress={closeSheet} />}>{children}</Sheet>}
+      {isOpen && (
+        <Sheet
+          title={buttonProps.label}
+          onClose={closeSheet}
+          footer={<Button label="Done" onPress={closeSheet} />}
+        >
+          {children}
+        </Sheet>
+      )}
     </>
   );
 }

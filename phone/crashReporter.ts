@@ -9,21 +9,29 @@ function redactError(error: unknown): Error {
   if (!(error instanceof Error)) {
     return new Error(`Thrown value of type ${typeof error}`);
   }
-  const frames = (error.stack ?? '').replace(error.message, '').match(/^\s+at .*/gm) ?? [];
-  return Object.assign(new Error(error.name), { stack: [error.name, ...frames].join('\n') });
+  const frames =
+    (error.stack ?? '').replace(error.message, '').match(/^\s+at .*/gm) ?? [];
+  return Object.assign(new Error(error.name), {
+    stack: [error.name, ...frames].join('\n'),
+  });
 }
 
 async function startCrashlytics() {
-  const { getCrashlytics, recordError } = await import('@react-native-firebase/crashlytics');
+  const { getCrashlytics, recordError } =
+    await import('@react-native-firebase/crashlytics');
   const crashlytics = getCrashlytics();
   // getCrashlytics installs a global handler that would report messages as they are.
   const reportUncaughtError = ErrorUtils.getGlobalHandler();
-  ErrorUtils.setGlobalHandler((error, isFatal) => reportUncaughtError(redactError(error), isFatal));
+  ErrorUtils.setGlobalHandler((error, isFatal) =>
+    reportUncaughtError(redactError(error), isFatal),
+  );
   return (error: unknown) => recordError(crashlytics, redactError(error));
 }
 
 export function createCrashReporter(): CrashReporter {
-  const pendingRecorder = TurboModuleRegistry.get(NATIVE_MODULE_NAME) ? startCrashlytics().catch(() => undefined) : undefined;
+  const pendingRecorder = TurboModuleRegistry.get(NATIVE_MODULE_NAME)
+    ? startCrashlytics().catch(() => undefined)
+    : undefined;
   return {
     recordError(error) {
       // A report that cannot be sent is dropped.

@@ -1,4 +1,10 @@
-import { errorCodes, isErrorWithCode, keepLocalCopy, pick, types } from '@react-native-documents/picker';
+import {
+  errorCodes,
+  isErrorWithCode,
+  keepLocalCopy,
+  pick,
+  types,
+} from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { ImagePickResult, LocalFile } from '../src/services/files';
 import { waitForSheetDismissal } from './waitForSheetDismissal';
@@ -14,19 +20,31 @@ function ignoreCancellation(error: unknown): [] {
   throw error;
 }
 
-export async function pickDocument(kind: keyof typeof DOCUMENT_TYPES): Promise<LocalFile | undefined> {
+export async function pickDocument(
+  kind: keyof typeof DOCUMENT_TYPES,
+): Promise<LocalFile | undefined> {
   await waitForSheetDismissal();
-  const [document] = await pick({ type: DOCUMENT_TYPES[kind] }).catch(ignoreCancellation);
+  const [document] = await pick({ type: DOCUMENT_TYPES[kind] }).catch(
+    ignoreCancellation,
+  );
   if (!document) {
     return undefined;
   }
   // A content:// URI can point into cloud storage, and its permission expires.
   const name = document.name ?? `file.${kind}`;
-  const [copy] = await keepLocalCopy({ files: [{ uri: document.uri, fileName: name }], destination: 'cachesDirectory' });
+  const [copy] = await keepLocalCopy({
+    files: [{ uri: document.uri, fileName: name }],
+    destination: 'cachesDirectory',
+  });
   if (copy.status === 'error') {
     throw new Error(`keepLocalCopy failed with copyError ${copy.copyError}`);
   }
-  return { uri: copy.localUri, name, mediaType: document.type ?? 'application/octet-stream', size: document.size ?? 0 };
+  return {
+    uri: copy.localUri,
+    name,
+    mediaType: document.type ?? 'application/octet-stream',
+    size: document.size ?? 0,
+  };
 }
 
 export async function pickImage(): Promise<ImagePickResult> {
@@ -45,9 +63,26 @@ export async function pickImage(): Promise<ImagePickResult> {
   if (errorCode === 'permission') {
     return { status: 'denied' };
   }
-  const { uri, width = 0, height = 0, fileName = 'photo.jpg', type = 'image/jpeg', fileSize = 0 } = assets?.[0] ?? {};
+  const {
+    uri,
+    width = 0,
+    height = 0,
+    fileName = 'photo.jpg',
+    type = 'image/jpeg',
+    fileSize = 0,
+  } = assets?.[0] ?? {};
   if (!uri || width <= 0 || height <= 0) {
     return { status: 'unreadable' };
   }
-  return { status: 'picked', image: { uri, width, height, name: fileName, mediaType: type, size: fileSize } };
+  return {
+    status: 'picked',
+    image: {
+      uri,
+      width,
+      height,
+      name: fileName,
+      mediaType: type,
+      size: fileSize,
+    },
+  };
 }

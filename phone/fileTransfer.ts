@@ -1,5 +1,13 @@
-import { CachesDirectoryPath, mkdir, readFile } from '@dr.pogodin/react-native-fs';
-import { NetworkError, type HttpRequest, type HttpResponse } from '@worksprig/core/client';
+import {
+  CachesDirectoryPath,
+  mkdir,
+  readFile,
+} from '@dr.pogodin/react-native-fs';
+import {
+  NetworkError,
+  type HttpRequest,
+  type HttpResponse,
+} from '@worksprig/core/client';
 import BlobUtil from 'react-native-blob-util';
 import type { LocalFile } from '../src/services/files';
 import { buildFileUri, deletePath, getFilePath } from './retainedFiles';
@@ -21,22 +29,46 @@ function parseBody(text: string): unknown {
   }
 }
 
-export async function uploadFile({ method, url, headers }: HttpRequest, file: LocalFile, onProgress?: (fraction: number) => void): Promise<HttpResponse> {
+export async function uploadFile(
+  { method, url, headers }: HttpRequest,
+  file: LocalFile,
+  onProgress?: (fraction: number) => void,
+): Promise<HttpResponse> {
   // The library writes the name into a quoted header value without escaping it.
   const filename = file.name.replace(/["\\\r\n]/g, '_');
-  const part = { name: 'file', filename, type: file.mediaType, data: BlobUtil.wrap(getFilePath(file)) };
-  const response = await BlobUtil.fetch(method, url, { ...headers, 'Content-Type': 'multipart/form-data' }, [part])
-    .uploadProgress((sentBytes, totalBytes) => onProgress?.(sentBytes / totalBytes))
+  const part = {
+    name: 'file',
+    filename,
+    type: file.mediaType,
+    data: BlobUtil.wrap(getFilePath(file)),
+  };
+  const response = await BlobUtil.fetch(
+    method,
+    url,
+    { ...headers, 'Content-Type': 'multipart/form-data' },
+    [part],
+  )
+    .uploadProgress((sentBytes, totalBytes) =>
+      onProgress?.(sentBytes / totalBytes),
+    )
     .catch(throwNetworkError);
-  return { status: response.info().status, body: parseBody(await response.text()) };
+  return {
+    status: response.info().status,
+    body: parseBody(await response.text()),
+  };
 }
 
-export async function shareDownload({ method, url, headers }: HttpRequest, fileName: string): Promise<HttpResponse> {
+export async function shareDownload(
+  { method, url, headers }: HttpRequest,
+  fileName: string,
+): Promise<HttpResponse> {
   // The previous export is deleted only now, because its receiver reads it after the sheet closes.
   await deletePath(EXPORT_DIRECTORY);
   await mkdir(EXPORT_DIRECTORY);
   const path = `${EXPORT_DIRECTORY}/${fileName}`;
-  const response = await BlobUtil.config({ path }).fetch(method, url, headers).catch(throwNetworkError);
+  const response = await BlobUtil.config({ path })
+    .fetch(method, url, headers)
+    .catch(throwNetworkError);
   const { status } = response.info();
   if (status !== 200) {
     return { status, body: parseBody(await readFile(path)) };

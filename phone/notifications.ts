@@ -1,20 +1,38 @@
-import notifee, { AlarmType, AndroidImportance, AndroidNotificationSetting, AuthorizationStatus, EventType, TriggerType, type Event, type NotificationSettings } from '@notifee/react-native';
+import notifee, {
+  AlarmType,
+  AndroidImportance,
+  AndroidNotificationSetting,
+  AuthorizationStatus,
+  EventType,
+  TriggerType,
+  type Event,
+  type NotificationSettings,
+} from '@notifee/react-native';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 import { createMutex } from '../src/services/createMutex';
-import type { LocalNotification, LocalNotifications, PermissionStatus, ScheduledNotification } from '../src/services/notifications';
+import type {
+  LocalNotification,
+  LocalNotifications,
+  PermissionStatus,
+  ScheduledNotification,
+} from '../src/services/notifications';
 import { THEME_COLORS } from '../src/theme/colors';
 
 const PERMISSION_REQUESTED_KEY = 'notification-permission-requested';
 // Android's limit for one app.
 const MAX_SCHEDULED_COUNT = 50;
 
-async function convertPermission({ authorizationStatus }: NotificationSettings): Promise<PermissionStatus> {
+async function convertPermission({
+  authorizationStatus,
+}: NotificationSettings): Promise<PermissionStatus> {
   if (authorizationStatus >= AuthorizationStatus.AUTHORIZED) {
     return 'granted';
   }
   // Android reports DENIED before the first request too.
-  return (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) ? 'denied' : 'undetermined';
+  return (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY))
+    ? 'denied'
+    : 'undetermined';
 }
 
 async function getPermission(): Promise<PermissionStatus> {
@@ -27,29 +45,46 @@ async function requestPermission(): Promise<PermissionStatus> {
 }
 
 async function buildNotification({ id, title, body, path }: LocalNotification) {
-  const channelId = await notifee.createChannel({ id: 'default', name: 'Reminders and updates', importance: AndroidImportance.HIGH, sound: 'default' });
+  const channelId = await notifee.createChannel({
+    id: 'default',
+    name: 'Reminders and updates',
+    importance: AndroidImportance.HIGH,
+    sound: 'default',
+  });
   return {
     id,
     title: escapeText(title),
     body: escapeText(body),
     data: { path },
-    android: { channelId, smallIcon: 'ic_notification', color: THEME_COLORS.light.brand, pressAction: { id: 'default' } },
+    android: {
+      channelId,
+      smallIcon: 'ic_notification',
+      color: THEME_COLORS.light.brand,
+      pressAction: { id: 'default' },
+    },
     ios: { sound: 'default' },
   };
 }
 
 /** Notifee reads a title and a body as HTML on Android. */
 function escapeText(text: string): string {
-  return Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text;
+  return Platform.OS === 'android'
+    ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;')
+    : text;
 }
 
-async function showNotification(notification: LocalNotification): Promise<void> {
+async function showNotification(
+  notification: LocalNotification,
+): Promise<void> {
   if ((await getPermission()) === 'granted') {
     await notifee.displayNotification(await buildNotification(notification));
   }
 }
 
-async function replaceSchedule(group: string, notifications: ScheduledNotification[]): Promise<void> {
+async function replaceSchedule(
+  group: string,
+  notifications: ScheduledNotification[],
+): Promise<void> {
   const idPrefix = `${group}:`;
   const scheduledIds = await notifee.getTriggerNotificationIds();
   const groupIds = scheduledIds.filter(id => id.startsWith(idPrefix));
@@ -57,13 +92,24 @@ async function replaceSchedule(group: string, notifications: ScheduledNotificati
 
   const { android } = await notifee.getNotificationSettings();
   // Android drops an exact alarm unless the user has allowed it. An inexact one may come minutes late.
-  const type = android.alarm === AndroidNotificationSetting.ENABLED ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-  const freeCount = MAX_SCHEDULED_COUNT - (scheduledIds.length - groupIds.length);
+  const type =
+    android.alarm === AndroidNotificationSetting.ENABLED
+      ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE
+      : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
+  const freeCount =
+    MAX_SCHEDULED_COUNT - (scheduledIds.length - groupIds.length);
   for (const notification of notifications.slice(0, freeCount)) {
-    const content = await buildNotification({ ...notification, id: idPrefix + notification.id });
+    const content = await buildNotification({
+      ...notification,
+      id: idPrefix + notification.id,
+    });
     const timestamp = Date.parse(notification.at);
     if (timestamp > Date.now()) {
-      await notifee.createTriggerNotification(content, { type: TriggerType.TIMESTAMP, timestamp, alarmManager: { type } });
+      await notifee.createTriggerNotification(content, {
+        type: TriggerType.TIMESTAMP,
+        timestamp,
+        alarmManager: { type },
+      });
     }
   }
 }
@@ -89,14 +135,18 @@ export function createNotifications(): LocalNotifications {
 
   notifee.onForegroundEvent(handleEvent);
   notifee.onBackgroundEvent(handleEvent);
-  notifee.getInitialNotification().then(initial => openPath(initial?.notification.data?.path));
+  notifee
+    .getInitialNotification()
+    .then(initial => openPath(initial?.notification.data?.path));
 
   return {
     getPermission,
     requestPermission,
     show: showNotification,
-    replaceSchedule: (group, notifications) => runExclusive('schedule', () => replaceSchedule(group, notifications)),
-    cancelAll: () => runExclusive('schedule', () => notifee.cancelAllNotifications()),
+    replaceSchedule: (group, notifications) =>
+      runExclusive('schedule', () => replaceSchedule(group, notifications)),
+    cancelAll: () =>
+      runExclusive('schedule', () => notifee.cancelAllNotifications()),
     subscribeToOpen(listener) {
       openListener = listener;
       openPath(unopenedPath);

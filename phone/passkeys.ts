@@ -1,4 +1,8 @@
-import { Passkey, type PasskeyCreateRequest, type PasskeyGetRequest } from 'react-native-passkey';
+import {
+  Passkey,
+  type PasskeyCreateRequest,
+  type PasskeyGetRequest,
+} from 'react-native-passkey';
 import type { Passkeys } from '../src/services/device';
 
 // The library rejects with a plain object, not an Error.
@@ -11,6 +15,8 @@ function ignoreCancellation(failure: { error?: string }): undefined {
 
 export const passkeys: Passkeys = {
   isSupported: () => Passkey.isSupported(),
-  createCredential: options => Passkey.create(options as PasskeyCreateRequest).catch(ignoreCancellation),
-  getAssertion: options => Passkey.get(options as PasskeyGetRequest).catch(ignoreCancellation),
+  createCredential: options =>
+    Passkey.create(options as PasskeyCreateRequest).catch(ignoreCancellation),
+  getAssertion: options =>
+    Passkey.get(options as PasskeyGetRequest).catch(ignoreCancellation),
 };

@@ -17,16 +17,35 @@ import { createNotifications } from './notifications';
 import { OptionPicker } from './OptionPicker';
 import { PagePreview } from './PagePreview';
 import { passkeys } from './passkeys';
-import { getDisplayUri, releaseAllFiles, releaseFile, retainFile } from './retainedFiles';
+import {
+  getDisplayUri,
+  releaseAllFiles,
+  releaseFile,
+  retainFile,
+} from './retainedFiles';
 import { sharing } from './sharing';
 
 export function createPhoneServices(serverUrl: string): Services {
   const tokenStore = createKeychainTokenStore(serverUrl);
   return {
-    ...createHttpClient({ serverUrl, deviceName: getDeviceNameSync(), generateId, tokenStore }),
+    ...createHttpClient({
+      serverUrl,
+      deviceName: getDeviceNameSync(),
+      generateId,
+      tokenStore,
+    }),
     appearance: { applyTheme: preference => colorScheme.set(preference) },
     crashReporter: createCrashReporter(),
-    files: { pickDocument, pickImage, uploadFile, shareDownload, retainFile, getDisplayUri, releaseFile, releaseAllFiles },
+    files: {
+      pickDocument,
+      pickImage,
+      uploadFile,
+      shareDownload,
+      retainFile,
+      getDisplayUri,
+      releaseFile,
+      releaseAllFiles,
+    },
     keepScreenAwake,
     network: createNetwork(serverUrl),
     notifications: createNotifications(),

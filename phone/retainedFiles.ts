@@ -1,4 +1,10 @@
-import { copyFile, DocumentDirectoryPath, exists, mkdir, unlink } from '@dr.pogodin/react-native-fs';
+import {
+  copyFile,
+  DocumentDirectoryPath,
+  exists,
+  mkdir,
+  unlink,
+} from '@dr.pogodin/react-native-fs';
 import { generateId } from '../src/api/generateId';
 import type { LocalFile } from '../src/services/files';
 
@@ -23,10 +29,15 @@ export async function deletePath(path: string): Promise<void> {
   }
 }
 
-export async function retainFile<File extends LocalFile>(file: File): Promise<File> {
+export async function retainFile<File extends LocalFile>(
+  file: File,
+): Promise<File> {
   // iOS appends .png to an image path that has no extension.
   const [extension = ''] = file.uri.match(/\.\w+$/) ?? [];
-  const retainedFile = { ...file, uri: RETAINED_URI_PREFIX + generateId() + extension };
+  const retainedFile = {
+    ...file,
+    uri: RETAINED_URI_PREFIX + generateId() + extension,
+  };
   await mkdir(RETAINED_DIRECTORY);
   await copyFile(getFilePath(file), getFilePath(retainedFile));
   return retainedFile;

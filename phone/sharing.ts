@@ -12,5 +12,6 @@ export async function openShareSheet(options: ShareOptions): Promise<boolean> {
 
 export const sharing: Sharing = {
   copyText: async text => Clipboard.setString(text),
-  shareLink: async link => ((await openShareSheet(link)) ? 'shared' : 'cancelled'),
+  shareLink: async link =>
+    (await openShareSheet(link)) ? 'shared' : 'cancelled',
 };

@@ -9,6 +9,9 @@ const FIXTURE_MODE: string | null = null;
 
 // `npm run dev` runs on the same computer as Metro.
 const bundleUrl: string = NativeModules.SourceCode.getConstants().scriptURL;
-const serverUrl = bundleUrl.replace(/^(https?:\/\/[^:/]+).*/, `$1:${DEV_SERVER_PORT}`);
+const serverUrl = bundleUrl.replace(
+  /^(https?:\/\/[^:/]+).*/,
+  `$1:${DEV_SERVER_PORT}`,
+);
 
 registerApp(addStandIns(createPhoneServices(serverUrl), FIXTURE_MODE));

@@ -1,5 +1,7 @@
 import './nativeMocks';
-import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
@@ -10,18 +12,31 @@ import { PagePreview } from '../../../phone/PagePreview';
 import { ConfirmProvider } from '../../../src/components/ui';
 import { ServicesContext } from '../../../src/context/ServicesContext';
 
-
 function renderControl(control) {
-  render(<ServicesContext value={{ IconGlyph }}><ConfirmProvider>{control}</ConfirmProvider></ServicesContext>);
+  render(
+    <ServicesContext value={{ IconGlyph }}>
+      <ConfirmProvider>{control}</ConfirmProvider>
+    </ServicesContext>,
+  );
 }
 
 test('a date chosen in the platform picker is reported', () => {
   const onChange = jest.fn();
   const chosenDate = new Date(2027, 2, 10);
-  renderControl(<DateTimeInput mode="date" label="Due" value={new Date(2027, 2, 9)} onChange={onChange} />);
+  renderControl(
+    <DateTimeInput
+      mode="date"
+      label="Due"
+      value={new Date(2027, 2, 9)}
+      onChange={onChange}
+    />,
+  );
 
   fireEvent.press(screen.getByRole('button', { name: 'Due: 9 Mar 2027' }));
-  const pickerProps = Platform.OS === 'android' ? DateTimePickerAndroid.open.mock.lastCall[0] : screen.UNSAFE_getByType(DateTimePicker).props;
+  const pickerProps =
+    Platform.OS === 'android'
+      ? DateTimePickerAndroid.open.mock.lastCall[0]
+      : screen.UNSAFE_getByType(DateTimePicker).props;
   pickerProps.onValueChange({}, chosenDate);
 
   expect(onChange.mock.calls).toEqual([[chosenDate]]);
@@ -29,8 +44,18 @@ test('a date chosen in the platform picker is reported', () => {
 
 test('an option chosen in the platform picker is reported', () => {
   const onChange = jest.fn();
-  const options = [{ value: 'tag', label: 'Tag' }, { value: 'email', label: 'Email' }];
-  renderControl(<OptionPicker label="Field" options={options} value="tag" onChange={onChange} />);
+  const options = [
+    { value: 'tag', label: 'Tag' },
+    { value: 'email', label: 'Email' },
+  ];
+  renderControl(
+    <OptionPicker
+      label="Field"
+      options={options}
+      value="tag"
+      onChange={onChange}
+    />,
+  );
 
   if (Platform.OS === 'ios') {
     fireEvent.press(screen.getByRole('button', { name: 'Field: Tag' }));
@@ -41,7 +66,12 @@ test('an option chosen in the platform picker is reported', () => {
 });
 
 test('the page preview runs no scripts', () => {
-  renderControl(<PagePreview title="Preview" source={{ html: '<p>Hello</p>' }} />);
+  renderControl(
+    <PagePreview title="Preview" source={{ html: '<p>Hello</p>' }} />,
+  );
 
-  expect(screen.getByLabelText('Preview')).toHaveProp('javaScriptEnabled', false);
+  expect(screen.getByLabelText('Preview')).toHaveProp(
+    'javaScriptEnabled',
+    false,
+  );
 });

@@ -8,9 +8,13 @@ test('index.js boots to sign-in and calls the configured server with the device 
   process.env.WORKSPRIG_SERVER_URL = 'https://work.example.com';
   jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
-  const request = jest.spyOn(axios, 'request').mockResolvedValue({ status: 200, data: {} });
+  const request = jest
+    .spyOn(axios, 'request')
+    .mockResolvedValue({ status: 200, data: {} });
   require('../../../index');
-  const PhoneApp = registerComponent.mock.calls.find(([name]) => name === 'Worksprig')[1]();
+  const PhoneApp = registerComponent.mock.calls.find(
+    ([name]) => name === 'Worksprig',
+  )[1]();
 
   render(<PhoneApp />);
   await enterText('Email', 'maya@example.com');

@@ -7,13 +7,28 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import Share from 'react-native-share';
 import { pickDocument, pickImage } from '../../../phone/filePickers';
 import { shareDownload, uploadFile } from '../../../phone/fileTransfer';
-import { getDisplayUri, releaseFile, retainFile } from '../../../phone/retainedFiles';
+import {
+  getDisplayUri,
+  releaseFile,
+  retainFile,
+} from '../../../phone/retainedFiles';
 
-const request = { method: 'POST', url: 'https://work.example.com/files', headers: {} };
-const photo = { uri: 'file:///caches/my%20photo.jpg', name: 'my "photo".jpg', mediaType: 'image/jpeg', size: 10 };
+const request = {
+  method: 'POST',
+  url: 'https://work.example.com/files',
+  headers: {},
+};
+const photo = {
+  uri: 'file:///caches/my%20photo.jpg',
+  name: 'my "photo".jpg',
+  mediaType: 'image/jpeg',
+  size: 10,
+};
 
 function mockTransfer(pendingResponse) {
-  BlobUtil.fetch.mockReturnValue(Object.assign(pendingResponse, { uploadProgress: () => pendingResponse }));
+  BlobUtil.fetch.mockReturnValue(
+    Object.assign(pendingResponse, { uploadProgress: () => pendingResponse }),
+  );
 }
 
 function mockResponse(status, text = '') {
@@ -28,10 +43,24 @@ describe('pickDocument', () => {
   });
 
   test('returns a local copy of a content:// file', async () => {
-    pick.mockResolvedValue([{ uri: 'content://drive/7', name: 'list.csv', type: 'text/csv', size: 12 }]);
-    keepLocalCopy.mockResolvedValue([{ status: 'success', localUri: 'file:///caches/list.csv' }]);
+    pick.mockResolvedValue([
+      {
+        uri: 'content://drive/7',
+        name: 'list.csv',
+        type: 'text/csv',
+        size: 12,
+      },
+    ]);
+    keepLocalCopy.mockResolvedValue([
+      { status: 'success', localUri: 'file:///caches/list.csv' },
+    ]);
 
-    expect(await pickDocument('csv')).toEqual({ uri: 'file:///caches/list.csv', name: 'list.csv', mediaType: 'text/csv', size: 12 });
+    expect(await pickDocument('csv')).toEqual({
+      uri: 'file:///caches/list.csv',
+      name: 'list.csv',
+      mediaType: 'text/csv',
+      size: 12,
+    });
   });
 });
 
@@ -52,13 +81,22 @@ describe('uploadFile', () => {
 
     await uploadFile(request, photo);
 
-    expect(BlobUtil.fetch.mock.lastCall[3]).toEqual([{ name: 'file', filename: 'my _photo_.jpg', type: 'image/jpeg', data: 'wrapped:/caches/my photo.jpg' }]);
+    expect(BlobUtil.fetch.mock.lastCall[3]).toEqual([
+      {
+        name: 'file',
+        filename: 'my _photo_.jpg',
+        type: 'image/jpeg',
+        data: 'wrapped:/caches/my photo.jpg',
+      },
+    ]);
   });
 
   test('rejects with a NetworkError when the connection fails', async () => {
     mockTransfer(Promise.reject(new Error('Connection reset')));
 
-    await expect(uploadFile(request, photo)).rejects.toBeInstanceOf(NetworkError);
+    await expect(uploadFile(request, photo)).rejects.toBeInstanceOf(
+      NetworkError,
+    );
   });
 });
 
@@ -68,14 +106,20 @@ describe('shareDownload', () => {
 
     await shareDownload(request, 'Poster #1.pdf');
 
-    expect(Share.open).toHaveBeenCalledWith({ url: 'file:///caches/exports/Poster%20%231.pdf', failOnCancel: false });
+    expect(Share.open).toHaveBeenCalledWith({
+      url: 'file:///caches/exports/Poster%20%231.pdf',
+      failOnCancel: false,
+    });
   });
 
   test('returns an error response instead of sharing it', async () => {
     mockResponse(401);
     readFile.mockResolvedValue('{"code":"unauthorized"}');
 
-    expect(await shareDownload(request, 'Poster.pdf')).toEqual({ status: 401, body: { code: 'unauthorized' } });
+    expect(await shareDownload(request, 'Poster.pdf')).toEqual({
+      status: 401,
+      body: { code: 'unauthorized' },
+    });
     expect(Share.open).not.toHaveBeenCalled();
   });
 });

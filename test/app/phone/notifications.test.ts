@@ -2,7 +2,12 @@ import './nativeMocks';
 import notifee, { AuthorizationStatus, EventType } from '@notifee/react-native';
 import { createNotifications } from '../../../phone/notifications';
 
-const notification = { id: '1', title: 'Front desk', body: 'Starts at 14:00', path: '/shifts/1' };
+const notification = {
+  id: '1',
+  title: 'Front desk',
+  body: 'Starts at 14:00',
+  path: '/shifts/1',
+};
 const inOneHour = () => new Date(Date.now() + 3_600_000).toISOString();
 
 function mockAuthorization(authorizationStatus) {
@@ -27,25 +32,37 @@ test('a refused request is denied', async () => {
 test.each([
   [AuthorizationStatus.DENIED, 0],
   [AuthorizationStatus.AUTHORIZED, 1],
-])('with authorization status %i, show displays %i notifications', async (authorizationStatus, expectedCount) => {
-  mockAuthorization(authorizationStatus);
+])(
+  'with authorization status %i, show displays %i notifications',
+  async (authorizationStatus, expectedCount) => {
+    mockAuthorization(authorizationStatus);
 
-  await createNotifications().show(notification);
+    await createNotifications().show(notification);
 
-  expect(notifee.displayNotification).toHaveBeenCalledTimes(expectedCount);
-});
+    expect(notifee.displayNotification).toHaveBeenCalledTimes(expectedCount);
+  },
+);
 
 test('replacing a schedule cancels only its own group', async () => {
-  notifee.getTriggerNotificationIds.mockResolvedValue(['calendar:1', 'focus:1']);
+  notifee.getTriggerNotificationIds.mockResolvedValue([
+    'calendar:1',
+    'focus:1',
+  ]);
 
   await createNotifications().replaceSchedule('calendar', []);
 
-  expect(notifee.cancelTriggerNotification.mock.calls).toEqual([['calendar:1']]);
+  expect(notifee.cancelTriggerNotification.mock.calls).toEqual([
+    ['calendar:1'],
+  ]);
 });
 
 test('at most 50 notifications are pending across groups', async () => {
   notifee.getTriggerNotificationIds.mockResolvedValue(['focus:1']);
-  const reminders = Array.from({ length: 60 }, (_, index) => ({ ...notification, id: String(index), at: inOneHour() }));
+  const reminders = Array.from({ length: 60 }, (_, index) => ({
+    ...notification,
+    id: String(index),
+    at: inOneHour(),
+  }));
 
   await createNotifications().replaceSchedule('calendar', reminders);
 
@@ -55,7 +72,10 @@ test('at most 50 notifications are pending across groups', async () => {
 test('a press before the app has mounted reaches the first listener', async () => {
   const notifications = createNotifications();
   const [handleEvent] = notifee.onBackgroundEvent.mock.lastCall;
-  await handleEvent({ type: EventType.PRESS, detail: { notification: { data: { path: '/shifts/1' } } } });
+  await handleEvent({
+    type: EventType.PRESS,
+    detail: { notification: { data: { path: '/shifts/1' } } },
+  });
   const listener = jest.fn();
 
   notifications.subscribeToOpen(listener);

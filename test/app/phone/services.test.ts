@@ -1,7 +1,10 @@
 import './nativeMocks';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
-import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import {
+  getCrashlytics,
+  recordError,
+} from '@react-native-firebase/crashlytics';
 import { waitFor } from '@testing-library/react-native';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { TurboModuleRegistry } from 'react-native';
@@ -27,7 +30,9 @@ describe('the crash reporter', () => {
   test('sends the type and frames of an error, but not its message', async () => {
     jest.spyOn(TurboModuleRegistry, 'get').mockReturnValueOnce({});
 
-    createCrashReporter().recordError(new TypeError('Cannot mail ada@example.com'));
+    createCrashReporter().recordError(
+      new TypeError('Cannot mail ada@example.com'),
+    );
 
     await waitFor(() => expect(recordError).toHaveBeenCalled());
     const { message, stack } = recordError.mock.lastCall[1];
@@ -41,8 +46,12 @@ describe('the keychain token store', () => {
   test('keeps a token for its own server only', async () => {
     await createKeychainTokenStore(serverUrl).writeToken('token-1');
 
-    expect(await createKeychainTokenStore(serverUrl).readToken()).toBe('token-1');
-    expect(await createKeychainTokenStore('https://other.example.com').readToken()).toBeUndefined();
+    expect(await createKeychainTokenStore(serverUrl).readToken()).toBe(
+      'token-1',
+    );
+    expect(
+      await createKeychainTokenStore('https://other.example.com').readToken(),
+    ).toBeUndefined();
   });
 
   test('has no token after deletion', async () => {
@@ -59,7 +68,9 @@ describe('the network service', () => {
   test('probes our own server', () => {
     createNetwork(serverUrl);
 
-    expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe(`${serverUrl}/health`);
+    expect(NetInfo.configure.mock.lastCall[0].reachabilityUrl).toBe(
+      `${serverUrl}/health`,
+    );
   });
 
   test.each([
@@ -85,14 +96,18 @@ describe('a passkey prompt', () => {
   test('rejects with an Error for any other failure', async () => {
     Passkey.create.mockRejectedValue({ error: 'BadConfiguration' });
 
-    await expect(passkeys.createCredential({})).rejects.toThrow('BadConfiguration');
+    await expect(passkeys.createCredential({})).rejects.toThrow(
+      'BadConfiguration',
+    );
   });
 });
 
 test('a dismissed share sheet is reported as cancelled', async () => {
   Share.open.mockResolvedValueOnce({ success: false, dismissedAction: true });
 
-  expect(await sharing.shareLink({ title: 'Book', url: serverUrl })).toBe('cancelled');
+  expect(await sharing.shareLink({ title: 'Book', url: serverUrl })).toBe(
+    'cancelled',
+  );
 });
 
 test('copied text goes to the clipboard', async () => {
@@ -106,5 +121,9 @@ test('releasing the screen deactivates the tag that was activated', async () => 
 
   releaseScreen();
 
-  await waitFor(() => expect(deactivateKeepAwake.mock.calls).toEqual(activateKeepAwakeAsync.mock.calls));
+  await waitFor(() =>
+    expect(deactivateKeepAwake.mock.calls).toEqual(
+      activateKeepAwakeAsync.mock.calls,
+    ),
+  );
 });
