@@ -49,4 +49,11 @@ export interface ServerModule {
     context: WorkspaceContext,
     userId: string,
   ): Promise<void>;
+  /** Runs after a member has changed the time or place of a calendar event. */
+  handleEventMove?(context: WorkspaceContext, eventId: string): Promise<void>;
+  /** Runs before a member deletes a calendar event. */
+  handleEventDeletion?(
+    context: WorkspaceContext,
+    eventId: string,
+  ): Promise<void>;
 }

@@ -72,3 +72,65 @@ export function addDays(date: string, dayCount: number): string {
 export function getDayStart(date: string, timeZone: string): string {
   return formatInstant(resolveLocalTime(date, 0, timeZone));
 }
+
+export function countDaysBetween(firstDate: string, lastDate: string): number {
+  return (Date.parse(lastDate) - Date.parse(firstDate)) / DAY_MS;
+}
+
+/** "Tuesday 9 March 2027, 10:40–11:10". An end on a later day names its weekday. */
+export function formatRangeInZone(
+  range: { start: string; end: string },
+  timeZone: string,
+): string {
+  const startMs = Date.parse(range.start);
+  const endMs = Date.parse(range.end);
+  const formatWeekday = (epochMs: number) =>
+    formatInZone(epochMs, timeZone, { weekday: 'long' });
+  const formatTime = (epochMs: number) =>
+    formatInZone(epochMs, timeZone, { timeStyle: 'short' });
+  const date = formatInZone(startMs, timeZone, { dateStyle: 'long' });
+  const startText = `${formatWeekday(startMs)} ${date}, ${formatTime(startMs)}`;
+  return getLocalDate(startMs, timeZone) === getLocalDate(endMs - 1, timeZone)
+    ? `${startText}–${formatTime(endMs)}`
+    : `${startText} to ${formatWeekday(endMs)} ${formatTime(endMs)}`;
+}
+
+/** Bisects to the first instant after `startMs` with another offset. One must exist up to `endMs`. */
+function findOffsetChange(
+  startMs: number,
+  endMs: number,
+  timeZone: string,
+): number {
+  const initialOffsetMs = getZoneOffsetMs(startMs, timeZone);
+  let lowMs = startMs;
+  let highMs = endMs;
+  while (highMs - lowMs > 1) {
+    const middleMs = Math.floor((lowMs + highMs) / 2);
+    if (getZoneOffsetMs(middleMs, timeZone) === initialOffsetMs) {
+      lowMs = middleMs;
+    } else {
+      highMs = middleMs;
+    }
+  }
+  return highMs;
+}
+
+/** Splits a range at each clock change, with one offset lookup a day. */
+export function listOffsetPeriods(
+  startMs: number,
+  endMs: number,
+  timeZone: string,
+) {
+  let period = { startMs, endMs, offsetMs: getZoneOffsetMs(startMs, timeZone) };
+  const periods = [period];
+  for (let dayStartMs = startMs; dayStartMs < endMs; dayStartMs += DAY_MS) {
+    const dayEndMs = Math.min(dayStartMs + DAY_MS, endMs);
+    const offsetMs = getZoneOffsetMs(dayEndMs, timeZone);
+    if (offsetMs !== period.offsetMs) {
+      period.endMs = findOffsetChange(dayStartMs, dayEndMs, timeZone);
+      period = { startMs: period.endMs, endMs, offsetMs };
+      periods.push(period);
+    }
+  }
+  return periods;
+}
