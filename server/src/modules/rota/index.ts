@@ -1,1 +1,3 @@
 export { rotaModule } from './module';
+export { getShift, listShifts, listTodayShifts, listUnfilledShifts } from './readShifts';
+export { shifts } from './tables';

@@ -1,0 +1,4 @@
+export * from './bookingSchemas';
+export * from './display';
+export * from './operations';
+export * from './pageSchemas';

@@ -1,0 +1,4 @@
+export * from './operations';
+export * from './overlapLayout';
+export * from './schemas';
+export * from './timeRange';
