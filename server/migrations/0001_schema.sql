@@ -55,6 +55,97 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_referral_code" UNIQUE("referral_code")
 );
 --> statement-breakpoint
+CREATE TABLE "booking_pages" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"title" text NOT NULL,
+	"slug" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"host_id" uuid NOT NULL,
+	"place" text DEFAULT '' NOT NULL,
+	"time_zone" text NOT NULL,
+	"duration_min" integer NOT NULL,
+	"buffer_min" integer DEFAULT 0 NOT NULL,
+	"windows" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"questions" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"min_notice_min" integer DEFAULT 0 NOT NULL,
+	"horizon_days" integer DEFAULT 730 NOT NULL,
+	"days_off" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"capacity" integer DEFAULT 1 NOT NULL,
+	"mailing_list_id" uuid,
+	"active" boolean DEFAULT true NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	CONSTRAINT "booking_pages_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"page_id" uuid NOT NULL,
+	"event_id" uuid,
+	"contact_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"place" text NOT NULL,
+	"answers" jsonb NOT NULL,
+	"status" text DEFAULT 'confirmed' NOT NULL,
+	"sequence" integer DEFAULT 0 NOT NULL,
+	"reminded_at" timestamp (3) with time zone,
+	"cancelled_at" timestamp (3) with time zone,
+	CONSTRAINT "bookings_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "calendar_feeds" (
+	"workspace_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"encrypted_token" text NOT NULL,
+	CONSTRAINT "calendar_feeds_workspace_id_user_id_pk" PRIMARY KEY("workspace_id","user_id"),
+	CONSTRAINT "calendar_feeds_tokenHash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "event_contacts" (
+	"workspace_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"role" text NOT NULL,
+	"contact_id" uuid NOT NULL,
+	CONSTRAINT "event_contacts_workspace_id_event_id_role_contact_id_pk" PRIMARY KEY("workspace_id","event_id","role","contact_id")
+);
+--> statement-breakpoint
+CREATE TABLE "event_members" (
+	"workspace_id" uuid NOT NULL,
+	"event_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "event_members_workspace_id_event_id_user_id_pk" PRIMARY KEY("workspace_id","event_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "events" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"title" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"all_day" boolean DEFAULT false NOT NULL,
+	"time_zone" text NOT NULL,
+	"place" text DEFAULT '' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"source" text NOT NULL,
+	"organizer_id" uuid,
+	"repeat" text,
+	"repeat_until" date,
+	"excluded_dates" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"reminder_min" integer,
+	"search_text" text NOT NULL,
+	CONSTRAINT "events_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
+	CONSTRAINT "events_end_after_start" CHECK ("events"."end" > "events"."start")
+);
+--> statement-breakpoint
 CREATE TABLE "address_records" (
 	"workspace_id" uuid NOT NULL,
 	"address_hash" "bytea" NOT NULL,
@@ -269,6 +360,21 @@ CREATE TABLE "referrals" (
 	CONSTRAINT "referrals_referred_user" UNIQUE("referred_user_id")
 );
 --> statement-breakpoint
+CREATE TABLE "shifts" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"rota_name" text NOT NULL,
+	"member_id" uuid,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'assigned' NOT NULL,
+	"is_notice_pending" boolean DEFAULT false NOT NULL,
+	"notified_at" timestamp (3) with time zone,
+	CONSTRAINT "shifts_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
+	CONSTRAINT "shifts_end_after_start" CHECK ("shifts"."end" > "shifts"."start")
+);
+--> statement-breakpoint
 CREATE TABLE "api_keys" (
 	"workspace_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -337,6 +443,22 @@ ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_user
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_pages" ADD CONSTRAINT "booking_pages_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_pages" ADD CONSTRAINT "booking_pages_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_page" FOREIGN KEY ("workspace_id","page_id") REFERENCES "public"."booking_pages"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_event" FOREIGN KEY ("workspace_id","event_id") REFERENCES "public"."events"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_contact" FOREIGN KEY ("workspace_id","contact_id") REFERENCES "public"."contacts"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_feeds" ADD CONSTRAINT "calendar_feeds_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_contacts" ADD CONSTRAINT "event_contacts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_contacts" ADD CONSTRAINT "event_contacts_event" FOREIGN KEY ("workspace_id","event_id") REFERENCES "public"."events"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_contacts" ADD CONSTRAINT "event_contacts_contact" FOREIGN KEY ("workspace_id","contact_id") REFERENCES "public"."contacts"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_members" ADD CONSTRAINT "event_members_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_members" ADD CONSTRAINT "event_members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "event_members" ADD CONSTRAINT "event_members_event" FOREIGN KEY ("workspace_id","event_id") REFERENCES "public"."events"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "events" ADD CONSTRAINT "events_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "address_records" ADD CONSTRAINT "address_records_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_events" ADD CONSTRAINT "consent_events_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_events" ADD CONSTRAINT "consent_events_contact" FOREIGN KEY ("workspace_id","contact_id") REFERENCES "public"."contacts"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -362,6 +484,8 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_workspace_id_workspace
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referred_user_id_users_id_fk" FOREIGN KEY ("referred_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "shifts" ADD CONSTRAINT "shifts_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_membership" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."memberships"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -371,6 +495,16 @@ ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIG
 CREATE INDEX "passkeys_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "booking_pages_unique_slug" ON "booking_pages" USING btree ("slug") WHERE "booking_pages"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "bookings_by_page" ON "bookings" USING btree ("workspace_id","page_id","start","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_event" ON "bookings" USING btree ("workspace_id","event_id");--> statement-breakpoint
+CREATE INDEX "bookings_by_contact" ON "bookings" USING btree ("workspace_id","contact_id");--> statement-breakpoint
+CREATE INDEX "event_contacts_by_contact" ON "event_contacts" USING btree ("workspace_id","contact_id");--> statement-breakpoint
+CREATE INDEX "event_members_user" ON "event_members" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "events_start" ON "events" USING btree ("workspace_id","start","id");--> statement-breakpoint
+CREATE INDEX "events_end" ON "events" USING btree ("workspace_id","end");--> statement-breakpoint
+CREATE INDEX "events_series" ON "events" USING btree ("workspace_id") WHERE "events"."repeat" is not null;--> statement-breakpoint
+CREATE INDEX "events_organizer" ON "events" USING btree ("organizer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "contacts_unique_email" ON "contacts" USING btree ("workspace_id","email");--> statement-breakpoint
 CREATE INDEX "contacts_newest" ON "contacts" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "contacts_tags" ON "contacts" USING gin ("tags");--> statement-breakpoint
@@ -388,6 +522,9 @@ CREATE INDEX "opt_in_requests_by_address" ON "opt_in_requests" USING btree ("wor
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "referrals_referrer" ON "referrals" USING btree ("referrer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "referrals_unpaid" ON "referrals" USING btree ("referrer_id") WHERE "referrals"."status" = 'qualified';--> statement-breakpoint
+CREATE INDEX "shifts_start" ON "shifts" USING btree ("workspace_id","start","id");--> statement-breakpoint
+CREATE INDEX "shifts_end" ON "shifts" USING btree ("workspace_id","end");--> statement-breakpoint
+CREATE INDEX "shifts_member" ON "shifts" USING btree ("member_id","end");--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_email" ON "invitations" USING btree ("email","workspace_id");--> statement-breakpoint
 CREATE INDEX "memberships_user" ON "memberships" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_single_owner" ON "memberships" USING btree ("workspace_id") WHERE "memberships"."role" = 'owner';--> statement-breakpoint

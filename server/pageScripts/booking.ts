@@ -12,20 +12,31 @@ function addZoneOptions(): void {
   const select = getZoneSelect();
   if (select) {
     const selectedZone = select.value;
-    const zones = new Set([selectedZone, ...Intl.supportedValuesOf('timeZone')]);
-    select.replaceChildren(...[...zones].sort().map(zone => new Option(zone.replace(/_/g, ' '), zone)));
+    const zones = new Set([
+      selectedZone,
+      ...Intl.supportedValuesOf('timeZone'),
+    ]);
+    select.replaceChildren(
+      ...[...zones]
+        .sort()
+        .map(zone => new Option(zone.replace(/_/g, ' '), zone)),
+    );
     select.value = selectedZone;
   }
 }
 
 function showChosenTime(): void {
   const input = document.querySelector<HTMLElement>('[name=start]:checked');
-  document.querySelector('#chosen-time')?.replaceChildren(input?.dataset.summary ?? '');
+  document
+    .querySelector('#chosen-time')
+    ?.replaceChildren(input?.dataset.summary ?? '');
 }
 
 async function fetchPicker(url: URL): Promise<Element | null> {
   const response = await fetch(url, { headers: { Accept: 'text/html' } });
-  return new DOMParser().parseFromString(await response.text(), 'text/html').querySelector('#picker');
+  return new DOMParser()
+    .parseFromString(await response.text(), 'text/html')
+    .querySelector('#picker');
 }
 
 async function loadPicker(url: URL): Promise<void> {
@@ -36,7 +47,9 @@ async function loadPicker(url: URL): Promise<void> {
     return;
   }
   document.querySelector('#picker')?.removeAttribute('aria-busy');
-  document.querySelector('#load-error')?.toggleAttribute('hidden', picker !== null);
+  document
+    .querySelector('#load-error')
+    ?.toggleAttribute('hidden', picker !== null);
   if (picker) {
     const focusedId = document.activeElement?.id ?? '';
     document.querySelector('#picker')?.replaceWith(picker);
@@ -54,11 +67,14 @@ function loadZone(timeZone: string): void {
 }
 
 function setSubmitting(isSubmitting: boolean): void {
-  document.querySelector('#details button')?.toggleAttribute('disabled', isSubmitting);
+  document
+    .querySelector('#details button')
+    ?.toggleAttribute('disabled', isSubmitting);
 }
 
 document.addEventListener('click', event => {
-  const link = event.target instanceof Element && event.target.closest('#picker a');
+  const link =
+    event.target instanceof Element && event.target.closest('#picker a');
   if (link instanceof HTMLAnchorElement) {
     event.preventDefault();
     loadPicker(new URL(link.href));
@@ -87,7 +103,10 @@ const firstError = document.querySelector('#picker .alert, [aria-invalid]');
 const deviceZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
 if (firstError) {
   firstError.scrollIntoView({ block: 'center' });
-} else if (document.querySelector('[data-default-zone]') && getZoneSelect()?.value !== deviceZone) {
+} else if (
+  document.querySelector('[data-default-zone]') &&
+  getZoneSelect()?.value !== deviceZone
+) {
   loadZone(deviceZone);
 }
 

@@ -1,5 +1,11 @@
 import * as z from 'zod';
-import { defineRequiredText, defineText, emailSchema, instantSchema, timeZoneSchema } from '../common';
+import {
+  defineRequiredText,
+  defineText,
+  emailSchema,
+  instantSchema,
+  timeZoneSchema,
+} from '../common';
 import { MAX_QUESTION_COUNT } from './pageSchemas';
 
 export const BOOKING_STATUSES = ['confirmed', 'cancelled'] as const;
@@ -12,7 +18,10 @@ export const bookingRequestSchema = z.object({
   email: emailSchema,
   /** In the order of the page's questions, or keyed by question. */
   answers: z
-    .union([z.array(answerTextSchema).max(MAX_QUESTION_COUNT), z.record(z.string(), answerTextSchema)])
+    .union([
+      z.array(answerTextSchema).max(MAX_QUESTION_COUNT),
+      z.record(z.string(), answerTextSchema),
+    ])
     .optional(),
   /** The zone of the times in the guest's mail. It defaults to the page's. */
   timeZone: timeZoneSchema.optional(),

@@ -1,5 +1,14 @@
 import * as z from 'zod';
-import { ALL_CALLERS, APP_AND_KEY, dateSchema, defineOperation, definePage, idObjectSchema, idSchema, pageInputSchema } from '../common';
+import {
+  ALL_CALLERS,
+  APP_AND_KEY,
+  dateSchema,
+  defineOperation,
+  definePage,
+  idObjectSchema,
+  idSchema,
+  pageInputSchema,
+} from '../common';
 import { bookingRequestSchema, bookingSchema } from './bookingSchemas';
 import { bookingPageFieldsSchema, bookingPageSchema } from './pageSchemas';
 
@@ -7,7 +16,9 @@ import { bookingPageFieldsSchema, bookingPageSchema } from './pageSchemas';
 const slugParameterSchema = z.string();
 
 /** Dates in the page's zone, both included. The default is 30 days from today. */
-const slotRangeSchema = z.object({ from: dateSchema, to: dateSchema }).partial();
+const slotRangeSchema = z
+  .object({ from: dateSchema, to: dateSchema })
+  .partial();
 
 const slotListSchema = z.object({
   slots: z.array(z.object({ start: z.string(), end: z.string() })),
@@ -49,7 +60,11 @@ export const createBookingPage = defineOperation({
   effect: 'publish',
   input: bookingPageFieldsSchema.partial().extend({
     id: idSchema.optional(),
-    ...bookingPageFieldsSchema.pick({ title: true, slug: true, durationMin: true }).shape,
+    ...bookingPageFieldsSchema.pick({
+      title: true,
+      slug: true,
+      durationMin: true,
+    }).shape,
   }),
   output: bookingPageSchema,
 });
@@ -140,6 +155,8 @@ export const bookSlot = defineOperation({
   effect: 'send',
   input: bookingRequestSchema.extend({ slug: slugParameterSchema }),
   // A contact's id would show a stranger how long the address has been known.
-  output: bookingSchema.omit({ contactId: true }).extend({ manageUrl: z.string().optional() }),
+  output: bookingSchema
+    .omit({ contactId: true })
+    .extend({ manageUrl: z.string().optional() }),
   secretFields: ['manageUrl'],
 });

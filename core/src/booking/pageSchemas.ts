@@ -1,12 +1,21 @@
 import * as z from 'zod';
 import { END_BEFORE_START_ISSUE } from '../calendar';
-import { dateSchema, defineRequiredText, defineText, idSchema, slugSchema, timeZoneSchema } from '../common';
+import {
+  dateSchema,
+  defineRequiredText,
+  defineText,
+  idSchema,
+  slugSchema,
+  timeZoneSchema,
+} from '../common';
 
 export const MAX_QUESTION_COUNT = 20;
 
 const MINUTES_PER_DAY = 24 * 60;
 
-const timeOfDaySchema = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Enter a time like 09:30.');
+const timeOfDaySchema = z
+  .string()
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Enter a time like 09:30.');
 
 const weeklyWindowSchema = z
   .object({
@@ -15,7 +24,10 @@ const weeklyWindowSchema = z
     from: timeOfDaySchema,
     to: timeOfDaySchema,
   })
-  .refine(({ from, to }) => to > from, { ...END_BEFORE_START_ISSUE, path: ['to'] });
+  .refine(({ from, to }) => to > from, {
+    ...END_BEFORE_START_ISSUE,
+    path: ['to'],
+  });
 
 export const bookingPageFieldsSchema = z.object({
   title: defineRequiredText(120),
@@ -28,9 +40,16 @@ export const bookingPageFieldsSchema = z.object({
   bufferMin: z.number().int().min(0).max(MINUTES_PER_DAY),
   windows: z.array(weeklyWindowSchema).max(70),
   questions: z.array(defineRequiredText(300)).max(MAX_QUESTION_COUNT),
-  minNoticeMin: z.number().int().min(0).max(90 * MINUTES_PER_DAY),
+  minNoticeMin: z
+    .number()
+    .int()
+    .min(0)
+    .max(90 * MINUTES_PER_DAY),
   horizonDays: z.number().int().min(1).max(3650),
-  daysOff: z.array(dateSchema).max(1000).overwrite(dates => [...new Set(dates)].sort()),
+  daysOff: z
+    .array(dateSchema)
+    .max(1000)
+    .overwrite(dates => [...new Set(dates)].sort()),
   /** Seats per slot. */
   capacity: z.number().int().min(1).max(1000),
   mailingListId: idSchema.nullable(),

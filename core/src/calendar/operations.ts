@@ -1,13 +1,32 @@
 import * as z from 'zod';
-import { ALL_CALLERS, defineOperation, definePage, defineText, emptySchema, idObjectSchema, idSchema, pageInputSchema } from '../common';
-import { eventDetailSchema, eventFieldsSchema, eventSchema, eventTargetSchema } from './schemas';
-import { END_BEFORE_START_ISSUE, isEndAfterStart, rangeFilterSchema } from './timeRange';
+import {
+  ALL_CALLERS,
+  defineOperation,
+  definePage,
+  defineText,
+  emptySchema,
+  idObjectSchema,
+  idSchema,
+  pageInputSchema,
+} from '../common';
+import {
+  eventDetailSchema,
+  eventFieldsSchema,
+  eventSchema,
+  eventTargetSchema,
+} from './schemas';
+import {
+  END_BEFORE_START_ISSUE,
+  isEndAfterStart,
+  rangeFilterSchema,
+} from './timeRange';
 
 const calendarFeedSchema = z.object({ url: z.string().nullish() });
 
 export const listEvents = defineOperation({
   name: 'events_list',
-  summary: 'Find events by words, dates or member; with `to`, each repeat is listed',
+  summary:
+    'Find events by words, dates or member; with `to`, each repeat is listed',
   method: 'GET',
   path: '/events',
   access: 'member',

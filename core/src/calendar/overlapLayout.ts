@@ -9,11 +9,18 @@ export interface ColumnPosition {
 }
 
 /** Puts overlapping spans side by side. Spans in one chain of overlaps share a `columnCount`. */
-export function assignColumns<Span extends MinuteSpan>(spans: readonly Span[]): (Span & ColumnPosition)[] {
+export function assignColumns<Span extends MinuteSpan>(
+  spans: readonly Span[],
+): (Span & ColumnPosition)[] {
   const sortedSpans = [...spans].sort(
-    (first, second) => first.startMinute - second.startMinute || second.endMinute - first.endMinute,
+    (first, second) =>
+      first.startMinute - second.startMinute ||
+      second.endMinute - first.endMinute,
   );
-  const groups: { columnEnds: number[]; members: (Span & { columnIndex: number })[] }[] = [];
+  const groups: {
+    columnEnds: number[];
+    members: (Span & { columnIndex: number })[];
+  }[] = [];
   for (const span of sortedSpans) {
     const isColumnFree = (endMinute: number) => endMinute <= span.startMinute;
     let group = groups.at(-1);

@@ -1,5 +1,12 @@
 import * as z from 'zod';
-import { dateSchema, defineRequiredText, defineText, idSchema, instantSchema, timeZoneSchema } from '../common';
+import {
+  dateSchema,
+  defineRequiredText,
+  defineText,
+  idSchema,
+  instantSchema,
+  timeZoneSchema,
+} from '../common';
 
 export const EVENT_SOURCES = ['manual', 'booking', 'rota'] as const;
 export const REPEAT_FREQUENCIES = ['daily', 'weekly', 'monthly'] as const;
@@ -20,11 +27,19 @@ export const eventFieldsSchema = z.object({
   place: defineText(300),
   notes: defineText(5000),
   /** Ids of members and of contacts. */
-  attendeeIds: z.array(idSchema).max(MAX_ATTENDEE_COUNT).overwrite(ids => [...new Set(ids)]),
+  attendeeIds: z
+    .array(idSchema)
+    .max(MAX_ATTENDEE_COUNT)
+    .overwrite(ids => [...new Set(ids)]),
   contactId: idSchema.nullable(),
   repeat: z.enum(REPEAT_FREQUENCIES).nullable(),
   repeatUntil: dateSchema.nullable(),
-  reminderMin: z.number().int().min(0).max(MAX_REMINDER_DAYS * 24 * 60).nullable(),
+  reminderMin: z
+    .number()
+    .int()
+    .min(0)
+    .max(MAX_REMINDER_DAYS * 24 * 60)
+    .nullable(),
 });
 
 /** Without `occurrenceDate`, a write applies to the whole series. `scope` defaults to `this`. */

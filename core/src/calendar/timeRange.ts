@@ -12,7 +12,10 @@ export const END_BEFORE_START_ISSUE = {
   error: 'Choose an end that is after the start.',
 };
 
-const rangeBoundSchema = z.union([dateSchema, instantSchema], 'Give a date, or a date and time.');
+const rangeBoundSchema = z.union(
+  [dateSchema, instantSchema],
+  'Give a date, or a date and time.',
+);
 
 /** Each bound is an instant, or a date in the caller's zone that is included whole. */
 export const rangeFilterSchema = z.object({

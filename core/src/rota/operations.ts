@@ -1,6 +1,17 @@
 import * as z from 'zod';
 import { rangeFilterSchema } from '../calendar';
-import { ALL_CALLERS, APP_AND_KEY, dateSchema, defineOperation, definePage, emptySchema, idObjectSchema, idSchema, LIMITS, pageInputSchema } from '../common';
+import {
+  ALL_CALLERS,
+  APP_AND_KEY,
+  dateSchema,
+  defineOperation,
+  definePage,
+  emptySchema,
+  idObjectSchema,
+  idSchema,
+  LIMITS,
+  pageInputSchema,
+} from '../common';
 import { newShiftSchema, shiftFieldsSchema, shiftSchema } from './schemas';
 
 const shiftBatchSchema = z.object({ items: z.array(shiftSchema) });
@@ -19,7 +30,8 @@ export const listRotas = defineOperation({
 
 export const listShifts = defineOperation({
   name: 'shifts_list',
-  summary: 'Find shifts by dates, rota, member or status; a declined shift is unfilled',
+  summary:
+    'Find shifts by dates, rota, member or status; a declined shift is unfilled',
   method: 'GET',
   path: '/shifts',
   access: 'member',
@@ -66,19 +78,25 @@ export const createShifts = defineOperation({
   access: 'member',
   callers: ALL_CALLERS,
   effect: 'write',
-  input: z.object({ shifts: z.array(newShiftSchema).min(1).max(LIMITS.pageSize) }),
+  input: z.object({
+    shifts: z.array(newShiftSchema).min(1).max(LIMITS.pageSize),
+  }),
   output: shiftBatchSchema,
 });
 
 export const copyPreviousWeek = defineOperation({
   name: 'shifts_copy_week',
-  summary: 'Copy the shifts of the seven days before weekStart into the week that it starts',
+  summary:
+    'Copy the shifts of the seven days before weekStart into the week that it starts',
   method: 'POST',
   path: '/shifts/copy-week',
   access: 'member',
   callers: ALL_CALLERS,
   effect: 'write',
-  input: z.object({ weekStart: dateSchema, rotaName: shiftFieldsSchema.shape.rotaName.optional() }),
+  input: z.object({
+    weekStart: dateSchema,
+    rotaName: shiftFieldsSchema.shape.rotaName.optional(),
+  }),
   output: shiftBatchSchema,
 });
 

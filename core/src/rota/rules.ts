@@ -11,12 +11,20 @@ export function getDurationMin({ start, end }: TimeRange): number {
 }
 
 export function sumFilledMinutes(shifts: readonly Shift[]): number {
-  return shifts.filter(shift => !isUnfilled(shift)).reduce((total, shift) => total + shift.durationMin, 0);
+  return shifts
+    .filter(shift => !isUnfilled(shift))
+    .reduce((total, shift) => total + shift.durationMin, 0);
 }
 
 /** The filled `shifts` that overlap any of `ranges`. */
-export function findClashes(shifts: readonly Shift[], ranges: readonly TimeRange[]): Shift[] {
-  return shifts.filter(shift => !isUnfilled(shift) && ranges.some(range => hasOverlap(shift, range)));
+export function findClashes(
+  shifts: readonly Shift[],
+  ranges: readonly TimeRange[],
+): Shift[] {
+  return shifts.filter(
+    shift =>
+      !isUnfilled(shift) && ranges.some(range => hasOverlap(shift, range)),
+  );
 }
 
 /** `formatHours(450)` returns "7.5 h". */

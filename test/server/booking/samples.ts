@@ -1,5 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { bookSlot, createBookingPage, listSlots } from '@worksprig/core/booking';
+import {
+  bookSlot,
+  createBookingPage,
+  listSlots,
+} from '@worksprig/core/booking';
 import { generateEmail } from '../support/testClient';
 
 export function buildWindows(from, to, weekdays = [0, 1, 2, 3, 4, 5, 6]) {
@@ -22,7 +26,13 @@ export function createSamplePage(client, fields = {}) {
 }
 
 export function buildBookingInput(page, start, fields = {}) {
-  return { slug: page.slug, start, name: 'Grace Guest', email: generateEmail('guest'), ...fields };
+  return {
+    slug: page.slug,
+    start,
+    name: 'Grace Guest',
+    email: generateEmail('guest'),
+    ...fields,
+  };
 }
 
 export async function listSlotStarts(client, page, from, to = from) {
@@ -51,7 +61,11 @@ export const operationSamples = {
   booking_pages_list_slots: createPageInput,
   booking_pages_update: async owner => ({
     ...(await createPageInput(owner)),
-    ...buildPageInput({ title: 'Follow-up call', durationMin: 30, windows: [] }),
+    ...buildPageInput({
+      title: 'Follow-up call',
+      durationMin: 30,
+      windows: [],
+    }),
     description: '',
     place: 'Online',
     timeZone: 'Asia/Tokyo',
@@ -65,7 +79,10 @@ export const operationSamples = {
   bookings_cancel: async (owner, server) => {
     const page = await createSamplePage(owner);
     const starts = await listSlotStarts(server.guest, page);
-    const { id } = await server.guest.call(bookSlot, buildBookingInput(page, starts.at(-1)));
+    const { id } = await server.guest.call(
+      bookSlot,
+      buildBookingInput(page, starts.at(-1)),
+    );
     return { id };
   },
 };

@@ -38,7 +38,9 @@ export const emailSamples = {
   buildShiftEmail: {
     title: 'You have 1 shift to confirm',
     workspaceName: 'Harbour Studio',
-    shifts: [{ rotaName: 'Front desk', time: 'Monday 14 June 2027, 09:00–13:00' }],
+    shifts: [
+      { rotaName: 'Front desk', time: 'Monday 14 June 2027, 09:00–13:00' },
+    ],
     responseUrl: 'https://example.com/rota/token',
     appUrl: 'https://example.com/app/calendar',
   },

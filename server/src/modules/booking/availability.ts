@@ -3,8 +3,17 @@ import type { TimeRange } from '@worksprig/core/calendar';
 import { and, count, eq, gt, lt } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { ConflictError, ValidationError } from '../../platform/errors';
-import { formatInstant, getInstant, MINUTE_MS } from '../../platform/time/clock';
-import { addDays, countDaysBetween, getLocalDate, resolveLocalTime } from '../../platform/time/zones';
+import {
+  formatInstant,
+  getInstant,
+  MINUTE_MS,
+} from '../../platform/time/clock';
+import {
+  addDays,
+  countDaysBetween,
+  getLocalDate,
+  resolveLocalTime,
+} from '../../platform/time/zones';
 import { listBusyTimes } from '../calendar';
 import { layOutSlots, listOpenings } from './slotLayout';
 import { bookings, type BookingPageRow } from './tables';
@@ -18,18 +27,30 @@ export interface Slot extends TimeRange {
   eventId?: string;
 }
 
-export function getLastBookableDate({ clock }: Context, page: BookingPageRow): string {
+export function getLastBookableDate(
+  { clock }: Context,
+  page: BookingPageRow,
+): string {
   return addDays(getLocalDate(clock.now(), page.timeZone), page.horizonDays);
 }
 
-async function listJoinableEventIds({ db, clock }: Context, page: BookingPageRow) {
+async function listJoinableEventIds(
+  { db, clock }: Context,
+  page: BookingPageRow,
+) {
   if (page.capacity === 1) {
     return [];
   }
   const rows = await db
     .select({ eventId: bookings.eventId })
     .from(bookings)
-    .where(and(eq(bookings.workspaceId, page.workspaceId), eq(bookings.pageId, page.id), gt(bookings.start, getInstant(clock))))
+    .where(
+      and(
+        eq(bookings.workspaceId, page.workspaceId),
+        eq(bookings.pageId, page.id),
+        gt(bookings.start, getInstant(clock)),
+      ),
+    )
     .groupBy(bookings.eventId)
     .having(lt(count(), page.capacity));
   return rows.map(row => row.eventId);
@@ -42,11 +63,19 @@ export async function findSlots(
   { from, to }: Required<SlotRange>,
   ignoredEventId?: string,
 ): Promise<Slot[]> {
-  const getDayStartMs = (date: string) => resolveLocalTime(date, 0, page.timeZone);
+  const getDayStartMs = (date: string) =>
+    resolveLocalTime(date, 0, page.timeZone);
   const nowMs = context.clock.now();
   const range = {
-    startMs: Math.max(getDayStartMs(from), nowMs + 1, nowMs + page.minNoticeMin * MINUTE_MS),
-    endMs: Math.min(getDayStartMs(addDays(to, 1)), getDayStartMs(addDays(getLastBookableDate(context, page), 1))),
+    startMs: Math.max(
+      getDayStartMs(from),
+      nowMs + 1,
+      nowMs + page.minNoticeMin * MINUTE_MS,
+    ),
+    endMs: Math.min(
+      getDayStartMs(addDays(to, 1)),
+      getDayStartMs(addDays(getLastBookableDate(context, page), 1)),
+    ),
   };
   const openings = range.startMs < range.endMs ? listOpenings(page, range) : [];
   const [firstOpening, lastOpening] = [openings.at(0), openings.at(-1)];
@@ -57,7 +86,10 @@ export async function findSlots(
   const busyTimes = await listBusyTimes(
     context,
     { workspaceId: page.workspaceId, userId: page.hostId },
-    { start: formatInstant(firstOpening.startMs - bufferMs), end: formatInstant(lastOpening.endMs + bufferMs) },
+    {
+      start: formatInstant(firstOpening.startMs - bufferMs),
+      end: formatInstant(lastOpening.endMs + bufferMs),
+    },
   );
   return layOutSlots(
     page,
@@ -66,25 +98,48 @@ export async function findSlots(
     new Set(await listJoinableEventIds(context, page)),
   )
     .filter(({ startMs }) => range.startMs <= startMs && startMs < range.endMs)
-    .map(({ startMs, endMs, eventId }) => ({ start: formatInstant(startMs), end: formatInstant(endMs), eventId }));
+    .map(({ startMs, endMs, eventId }) => ({
+      start: formatInstant(startMs),
+      end: formatInstant(endMs),
+      eventId,
+    }));
 }
 
-export async function listPageSlots(context: Context, page: BookingPageRow, range: SlotRange) {
+export async function listPageSlots(
+  context: Context,
+  page: BookingPageRow,
+  range: SlotRange,
+) {
   const from = range.from ?? getLocalDate(context.clock.now(), page.timeZone);
   const to = range.to ?? addDays(from, DEFAULT_RANGE_DAY_COUNT - 1);
   if (to < from || countDaysBetween(from, to) > MAX_RANGE_DAY_COUNT) {
-    throw new ValidationError({ to: `Choose a last day from 0 to ${MAX_RANGE_DAY_COUNT} days after the first.` });
+    throw new ValidationError({
+      to: `Choose a last day from 0 to ${MAX_RANGE_DAY_COUNT} days after the first.`,
+    });
   }
   return { slots: await findSlots(context, page, { from, to }) };
 }
 
 /** Throws a 409 unless `start` is on offer. The result holds only while the calendar is locked. */
-export async function requireSlot(context: Context, page: BookingPageRow, start: string, ignoredEventId?: string): Promise<Slot> {
+export async function requireSlot(
+  context: Context,
+  page: BookingPageRow,
+  start: string,
+  ignoredEventId?: string,
+): Promise<Slot> {
   const date = getLocalDate(Date.parse(start), page.timeZone);
-  const slots = await findSlots(context, page, { from: date, to: date }, ignoredEventId);
+  const slots = await findSlots(
+    context,
+    page,
+    { from: date, to: date },
+    ignoredEventId,
+  );
   const slot = slots.find(candidate => candidate.start === start);
   if (!slot) {
-    throw new ConflictError('slot_taken', 'Slot taken: that time is no longer free. Please choose another.');
+    throw new ConflictError(
+      'slot_taken',
+      'Slot taken: that time is no longer free. Please choose another.',
+    );
   }
   return slot;
 }

@@ -4,54 +4,106 @@ import type { WorkspaceContext } from '../../platform/context';
 import { matchRecord } from '../../platform/database/queries';
 import { ConflictError } from '../../platform/errors';
 import { getInstant } from '../../platform/time/clock';
-import { getEventRow, lockCalendar, saveEventRow, type EventRow } from '../calendar';
+import {
+  getEventRow,
+  lockCalendar,
+  saveEventRow,
+  type EventRow,
+} from '../calendar';
 import { consumeFreeMailQuota } from '../workspaces';
 import { requireSlot } from './availability';
 import { assertPageActive } from './bookingPages';
 import { notifyHost, sendInvitation } from './notices';
-import { findBookings, getBooking, matchView, type BookingWithPage } from './readBookings';
+import {
+  findBookings,
+  getBooking,
+  matchView,
+  type BookingWithPage,
+} from './readBookings';
 import { scheduleReminder } from './reminderJob';
 import { findUnsharedEventId, releaseSeat, takeSeat } from './seats';
 import { bookings, type BookingRow } from './tables';
 
-export function canGuestChange({ clock }: WorkspaceContext, booking: BookingRow): boolean {
+export function canGuestChange(
+  { clock }: WorkspaceContext,
+  booking: BookingRow,
+): boolean {
   return booking.status === 'confirmed' && booking.start > getInstant(clock);
 }
 
-export function assertGuestCanChange(context: WorkspaceContext, booking: BookingRow): void {
+export function assertGuestCanChange(
+  context: WorkspaceContext,
+  booking: BookingRow,
+): void {
   if (!canGuestChange(context, booking)) {
-    throw new ConflictError('booking_closed', 'This booking was cancelled or has begun, so it can’t be changed.');
+    throw new ConflictError(
+      'booking_closed',
+      'This booking was cancelled or has begun, so it can’t be changed.',
+    );
   }
 }
 
 /** Stores a change and tells the guest, unless the booking was over both before and after it. */
-async function reviseBooking(context: WorkspaceContext, previous: BookingWithPage, changes: Partial<BookingRow>): Promise<BookingWithPage> {
+async function reviseBooking(
+  context: WorkspaceContext,
+  previous: BookingWithPage,
+  changes: Partial<BookingRow>,
+): Promise<BookingWithPage> {
   const values = { ...changes, sequence: previous.sequence + 1 };
-  await context.db.update(bookings).set(values).where(matchRecord(context, bookings, previous.id));
+  await context.db
+    .update(bookings)
+    .set(values)
+    .where(matchRecord(context, bookings, previous.id));
   const booking = { ...previous, ...values };
   const now = getInstant(context.clock);
   if (previous.end > now || booking.end > now) {
-    await sendInvitation(context, booking, booking.status === 'cancelled' ? 'cancelled' : 'moved');
+    await sendInvitation(
+      context,
+      booking,
+      booking.status === 'cancelled' ? 'cancelled' : 'moved',
+    );
   }
   return booking;
 }
 
-async function moveBooking(context: WorkspaceContext, previous: BookingWithPage, { id: eventId, start, end, place }: EventRow, timeZone = previous.timeZone) {
-  const booking = await reviseBooking(context, previous, { eventId, start, end, place, timeZone, remindedAt: null });
+async function moveBooking(
+  context: WorkspaceContext,
+  previous: BookingWithPage,
+  { id: eventId, start, end, place }: EventRow,
+  timeZone = previous.timeZone,
+) {
+  const booking = await reviseBooking(context, previous, {
+    eventId,
+    start,
+    end,
+    place,
+    timeZone,
+    remindedAt: null,
+  });
   await scheduleReminder(context, booking);
   return booking;
 }
 
 function markCancelled(context: WorkspaceContext, booking: BookingWithPage) {
-  return reviseBooking(context, booking, { status: 'cancelled', eventId: null, cancelledAt: getInstant(context.clock) });
+  return reviseBooking(context, booking, {
+    status: 'cancelled',
+    eventId: null,
+    cancelledAt: getInstant(context.clock),
+  });
 }
 
-async function lockBooking(context: WorkspaceContext, id: string): Promise<BookingWithPage> {
+async function lockBooking(
+  context: WorkspaceContext,
+  id: string,
+): Promise<BookingWithPage> {
   await lockCalendar(context);
   return getBooking(context, id);
 }
 
-export async function cancelBooking(context: WorkspaceContext, { id }: { id: string }) {
+export async function cancelBooking(
+  context: WorkspaceContext,
+  { id }: { id: string },
+) {
   const previous = await lockBooking(context, id);
   if (previous.status === 'cancelled') {
     return previous;
@@ -61,15 +113,26 @@ export async function cancelBooking(context: WorkspaceContext, { id }: { id: str
   return booking;
 }
 
-export async function cancelAsGuest(context: WorkspaceContext, id: string): Promise<void> {
+export async function cancelAsGuest(
+  context: WorkspaceContext,
+  id: string,
+): Promise<void> {
   const booking = await lockBooking(context, id);
   if (booking.status !== 'cancelled') {
     assertGuestCanChange(context, booking);
-    await notifyHost(context, await cancelBooking(context, booking), 'cancelled');
+    await notifyHost(
+      context,
+      await cancelBooking(context, booking),
+      'cancelled',
+    );
   }
 }
 
-export async function rescheduleAsGuest(context: WorkspaceContext, id: string, { start, timeZone }: Pick<BookingRequest, 'start' | 'timeZone'>): Promise<void> {
+export async function rescheduleAsGuest(
+  context: WorkspaceContext,
+  id: string,
+  { start, timeZone }: Pick<BookingRequest, 'start' | 'timeZone'>,
+): Promise<void> {
   const previous = await lockBooking(context, id);
   const { page } = previous;
   assertGuestCanChange(context, previous);
@@ -83,32 +146,60 @@ export async function rescheduleAsGuest(context: WorkspaceContext, id: string, {
 
   if (unsharedEventId && !slot.eventId) {
     // Moving the event keeps the host's notes on it.
-    const event = { ...(await getEventRow(context, unsharedEventId)), start, end: slot.end, allDay: false, organizerId: page.hostId };
+    const event = {
+      ...(await getEventRow(context, unsharedEventId)),
+      start,
+      end: slot.end,
+      allDay: false,
+      organizerId: page.hostId,
+    };
     await saveEventRow(context, event);
     await moveBooking(context, previous, event, timeZone);
   } else {
-    await moveBooking(context, previous, await takeSeat(context, page, slot, previous), timeZone);
+    await moveBooking(
+      context,
+      previous,
+      await takeSeat(context, page, slot, previous),
+      timeZone,
+    );
     await releaseSeat(context, previous);
   }
   await notifyHost(context, await getBooking(context, id), 'rescheduled');
 }
 
-export async function moveEventBookings(context: WorkspaceContext, eventId: string): Promise<void> {
+export async function moveEventBookings(
+  context: WorkspaceContext,
+  eventId: string,
+): Promise<void> {
   const event = await getEventRow(context, eventId);
-  for (const booking of await findBookings(context, eq(bookings.eventId, eventId))) {
+  for (const booking of await findBookings(
+    context,
+    eq(bookings.eventId, eventId),
+  )) {
     await moveBooking(context, booking, event);
   }
 }
 
-export async function cancelEventBookings(context: WorkspaceContext, eventId: string): Promise<void> {
-  for (const booking of await findBookings(context, eq(bookings.eventId, eventId))) {
+export async function cancelEventBookings(
+  context: WorkspaceContext,
+  eventId: string,
+): Promise<void> {
+  for (const booking of await findBookings(
+    context,
+    eq(bookings.eventId, eventId),
+  )) {
     await markCancelled(context, booking);
   }
 }
 
 /** Cancels every booking that is not over and tells its guest, as before deleting a workspace. */
-export async function cancelUpcomingBookings(context: WorkspaceContext): Promise<void> {
-  for (const booking of await findBookings(context, matchView(context, 'upcoming'))) {
+export async function cancelUpcomingBookings(
+  context: WorkspaceContext,
+): Promise<void> {
+  for (const booking of await findBookings(
+    context,
+    matchView(context, 'upcoming'),
+  )) {
     await cancelBooking(context, booking);
   }
 }

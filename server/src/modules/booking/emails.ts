@@ -23,31 +23,73 @@ interface HostEmailProps {
   url: string;
 }
 
-const GUEST_WORDING: Record<GuestEmailKind, { subject: string; heading: string; outcome: string }> = {
-  confirmed: { subject: 'Booking confirmed', heading: 'You’re booked', outcome: 'is confirmed' },
-  moved: { subject: 'Booking moved', heading: 'Your booking has moved', outcome: 'has these new details' },
-  reminder: { subject: 'Reminder', heading: 'See you soon', outcome: 'is coming up' },
-  cancelled: { subject: 'Booking cancelled', heading: 'Your booking is cancelled', outcome: 'has been cancelled' },
+const GUEST_WORDING: Record<
+  GuestEmailKind,
+  { subject: string; heading: string; outcome: string }
+> = {
+  confirmed: {
+    subject: 'Booking confirmed',
+    heading: 'You’re booked',
+    outcome: 'is confirmed',
+  },
+  moved: {
+    subject: 'Booking moved',
+    heading: 'Your booking has moved',
+    outcome: 'has these new details',
+  },
+  reminder: {
+    subject: 'Reminder',
+    heading: 'See you soon',
+    outcome: 'is coming up',
+  },
+  cancelled: {
+    subject: 'Booking cancelled',
+    heading: 'Your booking is cancelled',
+    outcome: 'has been cancelled',
+  },
 };
 
-export function buildGuestBookingEmail({ kind, title, guestName, workspaceName, time, timeZone, place, manageUrl, pageUrl }: GuestEmailProps): EmailContent {
+export function buildGuestBookingEmail({
+  kind,
+  title,
+  guestName,
+  workspaceName,
+  time,
+  timeZone,
+  place,
+  manageUrl,
+  pageUrl,
+}: GuestEmailProps): EmailContent {
   const { subject, heading, outcome } = GUEST_WORDING[kind];
-  const rebookActions = pageUrl ? [{ label: 'Book another time', url: pageUrl }] : [];
+  const rebookActions = pageUrl
+    ? [{ label: 'Book another time', url: pageUrl }]
+    : [];
   return {
     subject: `${subject}: ${title}, ${time}`,
     heading,
-    paragraphs: [`Hello ${guestName}, your booking with ${workspaceName} ${outcome}.`],
+    paragraphs: [
+      `Hello ${guestName}, your booking with ${workspaceName} ${outcome}.`,
+    ],
     details: [
       { label: 'What', value: title },
       { label: 'When', value: time },
       { label: 'Time zone', value: timeZone },
       { label: 'Where', value: place },
     ].filter(detail => detail.value),
-    actions: kind === 'cancelled' ? rebookActions : [{ label: 'Reschedule or cancel', url: manageUrl }],
+    actions:
+      kind === 'cancelled'
+        ? rebookActions
+        : [{ label: 'Reschedule or cancel', url: manageUrl }],
   };
 }
 
-export function buildHostBookingEmail({ title, time, guestEmail, answers, url }: HostEmailProps): EmailContent {
+export function buildHostBookingEmail({
+  title,
+  time,
+  guestEmail,
+  answers,
+  url,
+}: HostEmailProps): EmailContent {
   return {
     subject: title,
     heading: title,
@@ -55,7 +97,10 @@ export function buildHostBookingEmail({ title, time, guestEmail, answers, url }:
     details: [
       { label: 'When', value: time },
       { label: 'Email', value: guestEmail },
-      ...answers.map(({ question, answer }) => ({ label: question, value: answer })),
+      ...answers.map(({ question, answer }) => ({
+        label: question,
+        value: answer,
+      })),
     ],
     actions: [{ label: 'Open in Worksprig', url }],
   };

@@ -1,4 +1,8 @@
-export { buildBookingPageUrl, getBookingPage, listBookingPages } from './bookingPages';
+export {
+  buildBookingPageUrl,
+  getBookingPage,
+  listBookingPages,
+} from './bookingPages';
 export { cancelUpcomingBookings } from './changeBookings';
 export { bookingModule } from './module';
 export { listBookings } from './readBookings';

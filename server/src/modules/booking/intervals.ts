@@ -11,7 +11,9 @@ export function hasIntersection(first: Interval, second: Interval): boolean {
 /** Sorts `intervals`, and joins those that overlap or touch. */
 export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
   const merged: Interval[] = [];
-  for (const { startMs, endMs } of intervals.toSorted((first, second) => first.startMs - second.startMs)) {
+  for (const { startMs, endMs } of intervals.toSorted(
+    (first, second) => first.startMs - second.startMs,
+  )) {
     const last = merged.at(-1);
     if (last && startMs <= last.endMs) {
       last.endMs = Math.max(last.endMs, endMs);
@@ -23,7 +25,10 @@ export function mergeIntervals(intervals: readonly Interval[]): Interval[] {
 }
 
 /** The parts of `interval` outside `removed`, which must be sorted and disjoint. */
-export function subtractIntervals(interval: Interval, removed: readonly Interval[]): Interval[] {
+export function subtractIntervals(
+  interval: Interval,
+  removed: readonly Interval[],
+): Interval[] {
   const parts: Interval[] = [];
   let { startMs } = interval;
   for (const gap of removed) {

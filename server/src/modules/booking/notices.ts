@@ -1,5 +1,9 @@
 import { getRecordPath } from '@worksprig/core/common';
-import { ICalAttendeeStatus, ICalCalendarMethod, ICalEventStatus } from 'ical-generator';
+import {
+  ICalAttendeeStatus,
+  ICalCalendarMethod,
+  ICalEventStatus,
+} from 'ical-generator';
 import type { WorkspaceContext } from '../../platform/context';
 import { buildAppUrl } from '../../platform/http/appUrl';
 import { formatRangeInZone } from '../../platform/time/zones';
@@ -8,34 +12,55 @@ import { renderCalendarFile } from '../calendar';
 import { notifyUser } from '../notifications';
 import { enqueueWorkspaceEmail, getSenderIdentity } from '../workspaces';
 import { buildBookingPageUrl } from './bookingPages';
-import { buildGuestBookingEmail, buildHostBookingEmail, type GuestEmailKind } from './emails';
+import {
+  buildGuestBookingEmail,
+  buildHostBookingEmail,
+  type GuestEmailKind,
+} from './emails';
 import { buildManageUrl } from './manageLink';
 import type { BookingWithPage } from './readBookings';
 import { describeZone } from './zoneLabels';
 
 /** An RFC 5546 message. Every revision keeps the UID, so a calendar replaces its copy. */
-export async function buildInvitation(context: WorkspaceContext, booking: BookingWithPage) {
+export async function buildInvitation(
+  context: WorkspaceContext,
+  booking: BookingWithPage,
+) {
   const sender = await getSenderIdentity(context);
   const isCancelled = booking.status === 'cancelled';
-  const method = isCancelled ? ICalCalendarMethod.CANCEL : ICalCalendarMethod.REQUEST;
+  const method = isCancelled
+    ? ICalCalendarMethod.CANCEL
+    : ICalCalendarMethod.REQUEST;
   const content = renderCalendarFile(context, { method }, [
     {
       id: booking.id,
       sequence: booking.sequence,
-      status: isCancelled ? ICalEventStatus.CANCELLED : ICalEventStatus.CONFIRMED,
+      status: isCancelled
+        ? ICalEventStatus.CANCELLED
+        : ICalEventStatus.CONFIRMED,
       summary: `${booking.page.title} with ${sender.name}`,
       start: new Date(booking.start),
       end: new Date(booking.end),
       location: booking.place || null,
       description: `Reschedule or cancel: ${buildManageUrl(context, booking)}`,
       organizer: { name: sender.name, email: sender.replyTo },
-      attendees: [{ name: booking.name, email: booking.email, status: ICalAttendeeStatus.ACCEPTED }],
+      attendees: [
+        {
+          name: booking.name,
+          email: booking.email,
+          status: ICalAttendeeStatus.ACCEPTED,
+        },
+      ],
     },
   ]);
   return { method, content };
 }
 
-export function buildGuestEmail(context: WorkspaceContext, booking: BookingWithPage, kind: GuestEmailKind) {
+export function buildGuestEmail(
+  context: WorkspaceContext,
+  booking: BookingWithPage,
+  kind: GuestEmailKind,
+) {
   const { page, timeZone } = booking;
   return {
     to: booking.email,
@@ -53,7 +78,11 @@ export function buildGuestEmail(context: WorkspaceContext, booking: BookingWithP
   };
 }
 
-export async function sendInvitation(context: WorkspaceContext, booking: BookingWithPage, kind: GuestEmailKind): Promise<void> {
+export async function sendInvitation(
+  context: WorkspaceContext,
+  booking: BookingWithPage,
+  kind: GuestEmailKind,
+): Promise<void> {
   await enqueueWorkspaceEmail(context, {
     ...buildGuestEmail(context, booking, kind),
     icalEvent: await buildInvitation(context, booking),
@@ -64,7 +93,9 @@ function getHostPath({ eventId, page }: BookingWithPage): string {
   if (eventId) {
     return getRecordPath({ type: 'event', id: eventId });
   }
-  return page.deletedAt ? '/calendar' : getRecordPath({ type: 'bookingPage', id: page.id });
+  return page.deletedAt
+    ? '/calendar'
+    : getRecordPath({ type: 'bookingPage', id: page.id });
 }
 
 export async function notifyHost(
@@ -83,6 +114,12 @@ export async function notifyHost(
     title,
     body: time,
     path,
-    emailContent: buildHostBookingEmail({ title, time, answers, guestEmail: booking.email, url: buildAppUrl(context.settings, path) }),
+    emailContent: buildHostBookingEmail({
+      title,
+      time,
+      answers,
+      guestEmail: booking.email,
+      url: buildAppUrl(context.settings, path),
+    }),
   });
 }

@@ -5,7 +5,12 @@ import type { WorkspaceContext } from '../../platform/context';
 import { queryPage } from '../../platform/database/paging';
 import { matchWorkspace, requireRow } from '../../platform/database/queries';
 import { getInstant } from '../../platform/time/clock';
-import { bookingPages, bookings, type BookingPageRow, type BookingRow } from './tables';
+import {
+  bookingPages,
+  bookings,
+  type BookingPageRow,
+  type BookingRow,
+} from './tables';
 
 type BookingQuery = ParsedInput<typeof operations.listBookings>;
 
@@ -13,20 +18,39 @@ export interface BookingWithPage extends BookingRow {
   page: BookingPageRow;
 }
 
-export async function findBookings(context: WorkspaceContext, condition: SQL | undefined): Promise<BookingWithPage[]> {
+export async function findBookings(
+  context: WorkspaceContext,
+  condition: SQL | undefined,
+): Promise<BookingWithPage[]> {
   const rows = await context.db
     .select({ booking: bookings, page: bookingPages })
     .from(bookings)
-    .innerJoin(bookingPages, matchWorkspace(context, bookingPages, eq(bookingPages.id, bookings.pageId)))
+    .innerJoin(
+      bookingPages,
+      matchWorkspace(
+        context,
+        bookingPages,
+        eq(bookingPages.id, bookings.pageId),
+      ),
+    )
     .where(matchWorkspace(context, bookings, condition));
   return rows.map(({ booking, page }) => ({ ...booking, page }));
 }
 
-export async function getBooking(context: WorkspaceContext, id: string): Promise<BookingWithPage> {
-  return requireRow(await findBookings(context, eq(bookings.id, id)), 'booking');
+export async function getBooking(
+  context: WorkspaceContext,
+  id: string,
+): Promise<BookingWithPage> {
+  return requireRow(
+    await findBookings(context, eq(bookings.id, id)),
+    'booking',
+  );
 }
 
-export function matchView({ clock }: WorkspaceContext, view: NonNullable<BookingQuery['view']>) {
+export function matchView(
+  { clock }: WorkspaceContext,
+  view: NonNullable<BookingQuery['view']>,
+) {
   const isConfirmed = eq(bookings.status, 'confirmed');
   switch (view) {
     case 'upcoming':

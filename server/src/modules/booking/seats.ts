@@ -1,7 +1,14 @@
 import { eq, ne } from 'drizzle-orm';
 import type { WorkspaceContext } from '../../platform/context';
 import { matchWorkspace } from '../../platform/database/queries';
-import { addEventContacts, deleteEventRow, getEventRow, insertEventRow, removeEventContact, type EventRow } from '../calendar';
+import {
+  addEventContacts,
+  deleteEventRow,
+  getEventRow,
+  insertEventRow,
+  removeEventContact,
+  type EventRow,
+} from '../calendar';
 import type { Slot } from './availability';
 import { bookings, type BookingPageRow, type BookingRow } from './tables';
 
@@ -32,15 +39,29 @@ export async function takeSeat(
   });
 }
 
-function listOtherGuests(context: WorkspaceContext, eventId: string, bookingId: string) {
+function listOtherGuests(
+  context: WorkspaceContext,
+  eventId: string,
+  bookingId: string,
+) {
   return context.db
     .select({ contactId: bookings.contactId })
     .from(bookings)
-    .where(matchWorkspace(context, bookings, eq(bookings.eventId, eventId), ne(bookings.id, bookingId)));
+    .where(
+      matchWorkspace(
+        context,
+        bookings,
+        eq(bookings.eventId, eventId),
+        ne(bookings.id, bookingId),
+      ),
+    );
 }
 
 /** The id of the booking's event, unless other guests share it. */
-export async function findUnsharedEventId(context: WorkspaceContext, { id, eventId }: BookingRow): Promise<string | undefined> {
+export async function findUnsharedEventId(
+  context: WorkspaceContext,
+  { id, eventId }: BookingRow,
+): Promise<string | undefined> {
   if (!eventId) {
     return undefined;
   }
@@ -49,7 +70,10 @@ export async function findUnsharedEventId(context: WorkspaceContext, { id, event
 }
 
 /** Call it once the stored booking no longer refers to `eventId`, whose deletion would cascade to it. */
-export async function releaseSeat(context: WorkspaceContext, { id, eventId, contactId }: BookingRow): Promise<void> {
+export async function releaseSeat(
+  context: WorkspaceContext,
+  { id, eventId, contactId }: BookingRow,
+): Promise<void> {
   if (!eventId) {
     return;
   }

@@ -1,7 +1,24 @@
-import { BOOKING_STATUSES, type Booking, type WeeklyWindow } from '@worksprig/core/booking';
+import {
+  BOOKING_STATUSES,
+  type Booking,
+  type WeeklyWindow,
+} from '@worksprig/core/booking';
 import { sql } from 'drizzle-orm';
-import { boolean, index, integer, jsonb, pgTable, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { defineWorkspaceKey, defineWorkspaceReference, instant } from '../../platform/database/columns';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  defineWorkspaceKey,
+  defineWorkspaceReference,
+  instant,
+} from '../../platform/database/columns';
 import { defineUserIdColumn } from '../accounts/tables';
 import { events } from '../calendar/tables';
 import { contacts } from '../contacts/tables';
@@ -35,7 +52,9 @@ export const bookingPages = pgTable(
   },
   table => [
     defineWorkspaceKey(table),
-    uniqueIndex(UNIQUE_SLUG_CONSTRAINT).on(table.slug).where(sql`${table.deletedAt} is null`),
+    uniqueIndex(UNIQUE_SLUG_CONSTRAINT)
+      .on(table.slug)
+      .where(sql`${table.deletedAt} is null`),
   ],
 );
 
@@ -63,10 +82,27 @@ export const bookings = pgTable(
   },
   table => [
     defineWorkspaceKey(table),
-    defineWorkspaceReference('bookings_page', [table.workspaceId, table.pageId], bookingPages),
-    defineWorkspaceReference('bookings_event', [table.workspaceId, table.eventId], events),
-    defineWorkspaceReference('bookings_contact', [table.workspaceId, table.contactId], contacts),
-    index('bookings_by_page').on(table.workspaceId, table.pageId, table.start, table.id),
+    defineWorkspaceReference(
+      'bookings_page',
+      [table.workspaceId, table.pageId],
+      bookingPages,
+    ),
+    defineWorkspaceReference(
+      'bookings_event',
+      [table.workspaceId, table.eventId],
+      events,
+    ),
+    defineWorkspaceReference(
+      'bookings_contact',
+      [table.workspaceId, table.contactId],
+      contacts,
+    ),
+    index('bookings_by_page').on(
+      table.workspaceId,
+      table.pageId,
+      table.start,
+      table.id,
+    ),
     index('bookings_by_event').on(table.workspaceId, table.eventId),
     index('bookings_by_contact').on(table.workspaceId, table.contactId),
   ],

@@ -2,7 +2,9 @@ import { formatInZone } from '../../platform/time/zones';
 
 /** "GMT-4". */
 export function formatZoneOffset(instant: string, timeZone: string): string {
-  return formatInZone(Date.parse(instant), timeZone, { timeZoneName: 'shortOffset' }).replace(/^.*, /, '');
+  return formatInZone(Date.parse(instant), timeZone, {
+    timeZoneName: 'shortOffset',
+  }).replace(/^.*, /, '');
 }
 
 export function formatZoneName(timeZone: string): string {

@@ -27,12 +27,22 @@ const prepareSingleEventQuery = definePreparedQuery(db =>
       endMs: sql<number>`round(date_part('epoch', ${events.end}) * 1000)`,
     })
     .from(events)
-    .where(and(MEMBER_EVENT_CONDITION, isNull(events.repeat), gt(events.end, sql.placeholder('start'))))
+    .where(
+      and(
+        MEMBER_EVENT_CONDITION,
+        isNull(events.repeat),
+        gt(events.end, sql.placeholder('start')),
+      ),
+    )
     .prepare('busy_single_events'),
 );
 
 const prepareSeriesQuery = definePreparedQuery(db =>
-  db.select().from(events).where(and(MEMBER_EVENT_CONDITION, isNotNull(events.repeat))).prepare('busy_series'),
+  db
+    .select()
+    .from(events)
+    .where(and(MEMBER_EVENT_CONDITION, isNotNull(events.repeat)))
+    .prepare('busy_series'),
 );
 
 /** The occurrences in a range that a member organises or attends, in no order. */

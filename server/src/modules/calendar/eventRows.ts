@@ -1,7 +1,14 @@
-import { END_BEFORE_START_ISSUE, isEndAfterStart } from '@worksprig/core/calendar';
+import {
+  END_BEFORE_START_ISSUE,
+  isEndAfterStart,
+} from '@worksprig/core/calendar';
 import { foldText } from '@worksprig/core/common';
 import type { WorkspaceContext } from '../../platform/context';
-import { acquireLock, matchRecord, requireRow } from '../../platform/database/queries';
+import {
+  acquireLock,
+  matchRecord,
+  requireRow,
+} from '../../platform/database/queries';
 import { ValidationError } from '../../platform/errors';
 import { countDaysBetween } from '../../platform/time/zones';
 import { buildRecordValues } from '../workspaces';
@@ -13,10 +20,16 @@ import { events, type EventRow } from './tables';
 
 const MAX_REPEATING_DAY_COUNT = 31;
 
-type EventValues = Omit<typeof events.$inferInsert, 'workspaceId' | 'createdAt' | 'searchText'>;
+type EventValues = Omit<
+  typeof events.$inferInsert,
+  'workspaceId' | 'createdAt' | 'searchText'
+>;
 
 /** Serializes event changes and bookings in a workspace, so a host's free time holds until the commit. */
-export function lockCalendar({ db, workspace }: WorkspaceContext): Promise<void> {
+export function lockCalendar({
+  db,
+  workspace,
+}: WorkspaceContext): Promise<void> {
   return acquireLock(db, `calendar:${workspace.id}`);
 }
 
@@ -27,10 +40,17 @@ function buildRowValues(event: EventValues) {
   }
   const { startDate, endDate } = getFirstOccurrence(event);
   if (event.repeat && event.repeatUntil && event.repeatUntil < startDate) {
-    throw new ValidationError({ repeatUntil: 'Choose a last day that is not before the start.' });
+    throw new ValidationError({
+      repeatUntil: 'Choose a last day that is not before the start.',
+    });
   }
-  if (event.repeat && countDaysBetween(startDate, endDate) >= MAX_REPEATING_DAY_COUNT) {
-    throw new ValidationError({ end: `A repeating event can last at most ${MAX_REPEATING_DAY_COUNT} days.` });
+  if (
+    event.repeat &&
+    countDaysBetween(startDate, endDate) >= MAX_REPEATING_DAY_COUNT
+  ) {
+    throw new ValidationError({
+      end: `A repeating event can last at most ${MAX_REPEATING_DAY_COUNT} days.`,
+    });
   }
   if (event.source === 'booking' && event.repeat) {
     throw new ValidationError({ repeat: 'A booking can’t repeat.' });
@@ -56,10 +76,19 @@ export async function insertEventRow(
   return event;
 }
 
-export async function saveEventRow(context: WorkspaceContext, event: EventRow): Promise<void> {
-  await context.db.update(events).set(buildRowValues(event)).where(matchRecord(context, events, event.id));
+export async function saveEventRow(
+  context: WorkspaceContext,
+  event: EventRow,
+): Promise<void> {
+  await context.db
+    .update(events)
+    .set(buildRowValues(event))
+    .where(matchRecord(context, events, event.id));
 }
 
-export async function deleteEventRow(context: WorkspaceContext, id: string): Promise<void> {
+export async function deleteEventRow(
+  context: WorkspaceContext,
+  id: string,
+): Promise<void> {
   await context.db.delete(events).where(matchRecord(context, events, id));
 }

@@ -1,11 +1,23 @@
 import type { TimeRange } from '@worksprig/core/calendar';
 import { eq, gt, isNotNull, lt, or } from 'drizzle-orm';
-import ical, { type ICalCalendarData, type ICalEventData } from 'ical-generator';
+import ical, {
+  type ICalCalendarData,
+  type ICalEventData,
+} from 'ical-generator';
 import * as z from 'zod';
-import type { Context, MemberContext, WorkspaceContext } from '../../platform/context';
+import type {
+  Context,
+  MemberContext,
+  WorkspaceContext,
+} from '../../platform/context';
 import { matchWorkspace, requireRow } from '../../platform/database/queries';
 import { addDays } from '../../platform/time/zones';
-import { decryptToken, encryptToken, generateToken, hashToken } from '../../platform/tokens';
+import {
+  decryptToken,
+  encryptToken,
+  generateToken,
+  hashToken,
+} from '../../platform/tokens';
 import { matchMemberEvents } from './attendees';
 import { iterateOccurrences, type Occurrence } from './occurrences';
 import { calendarFeeds, events, type EventRow } from './tables';
@@ -13,17 +25,36 @@ import { calendarFeeds, events, type EventRow } from './tables';
 const TOKEN_PURPOSE = 'calendar-feed';
 
 function matchFeed(context: WorkspaceContext, userId: string) {
-  return matchWorkspace(context, calendarFeeds, eq(calendarFeeds.userId, userId));
+  return matchWorkspace(
+    context,
+    calendarFeeds,
+    eq(calendarFeeds.userId, userId),
+  );
 }
 
 export async function getCalendarFeed(context: MemberContext) {
   const { db, settings, actor } = context;
-  const [feed] = await db.select().from(calendarFeeds).where(matchFeed(context, actor.userId));
-  const token = feed && decryptToken(settings.APP_SECRET, TOKEN_PURPOSE, feed.encryptedToken, z.string());
-  return { url: token ? `${settings.PUBLIC_URL}/calendar-feed/${token}.ics` : null };
+  const [feed] = await db
+    .select()
+    .from(calendarFeeds)
+    .where(matchFeed(context, actor.userId));
+  const token =
+    feed &&
+    decryptToken(
+      settings.APP_SECRET,
+      TOKEN_PURPOSE,
+      feed.encryptedToken,
+      z.string(),
+    );
+  return {
+    url: token ? `${settings.PUBLIC_URL}/calendar-feed/${token}.ics` : null,
+  };
 }
 
-export async function deleteCalendarFeed(context: WorkspaceContext, userId: string): Promise<void> {
+export async function deleteCalendarFeed(
+  context: WorkspaceContext,
+  userId: string,
+): Promise<void> {
   await context.db.delete(calendarFeeds).where(matchFeed(context, userId));
 }
 
@@ -47,12 +78,18 @@ export async function createCalendarFeed(context: MemberContext) {
 
 export async function getFeedByToken({ db }: Context, token: string) {
   return requireRow(
-    await db.select().from(calendarFeeds).where(eq(calendarFeeds.tokenHash, hashToken(token))),
+    await db
+      .select()
+      .from(calendarFeeds)
+      .where(eq(calendarFeeds.tokenHash, hashToken(token))),
     'calendar feed',
   );
 }
 
-function buildFeedEntry(event: EventRow, occurrence: Occurrence): ICalEventData {
+function buildFeedEntry(
+  event: EventRow,
+  occurrence: Occurrence,
+): ICalEventData {
   const { allDay, reminderMin } = event;
   return {
     id: event.repeat ? `${event.id}-${occurrence.startDate}` : event.id,
@@ -67,7 +104,11 @@ function buildFeedEntry(event: EventRow, occurrence: Occurrence): ICalEventData 
 }
 
 /** Each occurrence is its own entry in UTC, so no reader's zone rules can move it. */
-export async function listEventFeedEntries(context: WorkspaceContext, userId: string, range: TimeRange): Promise<ICalEventData[]> {
+export async function listEventFeedEntries(
+  context: WorkspaceContext,
+  userId: string,
+  range: TimeRange,
+): Promise<ICalEventData[]> {
   const rows = await context.db
     .select()
     .from(events)
@@ -81,7 +122,11 @@ export async function listEventFeedEntries(context: WorkspaceContext, userId: st
       ),
     )
     .orderBy(events.start);
-  return rows.flatMap(event => Array.from(iterateOccurrences(event, range), occurrence => buildFeedEntry(event, occurrence)));
+  return rows.flatMap(event =>
+    Array.from(iterateOccurrences(event, range), occurrence =>
+      buildFeedEntry(event, occurrence),
+    ),
+  );
 }
 
 export function renderCalendarFile(

@@ -14,9 +14,15 @@ const TITLE_PREFIXES = {
 
 function describeEvent(event: EventWithParticipants, timeZone: string): string {
   const time = event.allDay
-    ? formatInZone(Date.parse(event.start), event.timeZone, { dateStyle: 'full' })
+    ? formatInZone(Date.parse(event.start), event.timeZone, {
+        dateStyle: 'full',
+      })
     : formatRangeInZone(event, timeZone);
-  return joinDetails(time, event.repeat && `Repeats ${event.repeat}`, event.place);
+  return joinDetails(
+    time,
+    event.repeat && `Repeats ${event.repeat}`,
+    event.place,
+  );
 }
 
 /** Tells `userIds`, except the actor, of a change to an event that is not over. */

@@ -1,9 +1,18 @@
 import * as operations from '@worksprig/core/calendar';
 import { defineHandler } from '../../platform/http/handler';
 import type { ServerModule } from '../../platform/module';
-import { createCalendarFeed, getCalendarFeed, revokeCalendarFeed } from './feed';
+import {
+  createCalendarFeed,
+  getCalendarFeed,
+  revokeCalendarFeed,
+} from './feed';
 import { getEvent, listEvents } from './readEvents';
-import { buildEventContactQuery, copyContactLinks, listEventTimeline, reassignMemberEvents } from './relatedRecords';
+import {
+  buildEventContactQuery,
+  copyContactLinks,
+  listEventTimeline,
+  reassignMemberEvents,
+} from './relatedRecords';
 import { createEvent, deleteEvent, updateEvent } from './writeEvents';
 
 export const calendarModule: ServerModule = {

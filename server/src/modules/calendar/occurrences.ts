@@ -1,7 +1,18 @@
-import { hasOverlap, type RepeatFrequency, type TimeRange } from '@worksprig/core/calendar';
+import {
+  hasOverlap,
+  type RepeatFrequency,
+  type TimeRange,
+} from '@worksprig/core/calendar';
 import { NotFoundError } from '../../platform/errors';
 import { formatInstant } from '../../platform/time/clock';
-import { addDays, countDaysBetween, getDayStart, getLocalDate, getLocalTime, resolveLocalTime } from '../../platform/time/zones';
+import {
+  addDays,
+  countDaysBetween,
+  getDayStart,
+  getLocalDate,
+  getLocalTime,
+  resolveLocalTime,
+} from '../../platform/time/zones';
 import { resolveRangeFilter } from './ranges';
 import type { EventRow } from './tables';
 
@@ -10,7 +21,11 @@ export interface Occurrence extends TimeRange {
   endDate: string;
 }
 
-export function getFirstOccurrence({ start, end, timeZone }: TimeRange & { timeZone: string }): Occurrence {
+export function getFirstOccurrence({
+  start,
+  end,
+  timeZone,
+}: TimeRange & { timeZone: string }): Occurrence {
   return {
     start,
     end,
@@ -19,12 +34,23 @@ export function getFirstOccurrence({ start, end, timeZone }: TimeRange & { timeZ
   };
 }
 
-export function getAllDayRange(startDate: string, endDate: string, timeZone: string): TimeRange {
-  return { start: getDayStart(startDate, timeZone), end: getDayStart(addDays(endDate, 1), timeZone) };
+export function getAllDayRange(
+  startDate: string,
+  endDate: string,
+  timeZone: string,
+): TimeRange {
+  return {
+    start: getDayStart(startDate, timeZone),
+    end: getDayStart(addDays(endDate, 1), timeZone),
+  };
 }
 
 /** As in RFC 5545, a monthly series skips the months that lack its day. */
-function isRepeatDate(frequency: RepeatFrequency, firstDate: string, date: string): boolean {
+function isRepeatDate(
+  frequency: RepeatFrequency,
+  firstDate: string,
+  date: string,
+): boolean {
   switch (frequency) {
     case 'daily':
       return true;
@@ -35,17 +61,32 @@ function isRepeatDate(frequency: RepeatFrequency, firstDate: string, date: strin
   }
 }
 
-function buildOccurrence(event: EventRow, first: Occurrence, startDate: string): Occurrence {
+function buildOccurrence(
+  event: EventRow,
+  first: Occurrence,
+  startDate: string,
+): Occurrence {
   const { timeZone } = event;
   if (startDate === first.startDate) {
     return first;
   }
   if (event.allDay) {
-    const endDate = addDays(startDate, countDaysBetween(first.startDate, first.endDate));
-    return { startDate, endDate, ...getAllDayRange(startDate, endDate, timeZone) };
+    const endDate = addDays(
+      startDate,
+      countDaysBetween(first.startDate, first.endDate),
+    );
+    return {
+      startDate,
+      endDate,
+      ...getAllDayRange(startDate, endDate, timeZone),
+    };
   }
   const firstStartMs = Date.parse(first.start);
-  const startMs = resolveLocalTime(startDate, getLocalTime(firstStartMs, timeZone).minuteOfDay, timeZone);
+  const startMs = resolveLocalTime(
+    startDate,
+    getLocalTime(firstStartMs, timeZone).minuteOfDay,
+    timeZone,
+  );
   const endMs = startMs + Date.parse(first.end) - firstStartMs;
   return {
     start: formatInstant(startMs),
@@ -56,7 +97,10 @@ function buildOccurrence(event: EventRow, first: Occurrence, startDate: string):
 }
 
 /** Yields, in order, the occurrences of `event` that overlap `range`. */
-export function* iterateOccurrences(event: EventRow, range: TimeRange): Generator<Occurrence, undefined> {
+export function* iterateOccurrences(
+  event: EventRow,
+  range: TimeRange,
+): Generator<Occurrence, undefined> {
   const { repeat, repeatUntil, timeZone } = event;
   const first = getFirstOccurrence(event);
   if (!repeat) {
@@ -67,13 +111,21 @@ export function* iterateOccurrences(event: EventRow, range: TimeRange): Generato
   }
   // An occurrence that began this many days before the range may still be running.
   const lookbackDayCount = countDaysBetween(first.startDate, first.endDate) + 1;
-  const earliestDate = addDays(getLocalDate(Date.parse(range.start), timeZone), -lookbackDayCount);
+  const earliestDate = addDays(
+    getLocalDate(Date.parse(range.start), timeZone),
+    -lookbackDayCount,
+  );
   const rangeEndDate = getLocalDate(Date.parse(range.end), timeZone);
-  const firstDate = earliestDate > first.startDate ? earliestDate : first.startDate;
-  const lastDate = repeatUntil && repeatUntil < rangeEndDate ? repeatUntil : rangeEndDate;
+  const firstDate =
+    earliestDate > first.startDate ? earliestDate : first.startDate;
+  const lastDate =
+    repeatUntil && repeatUntil < rangeEndDate ? repeatUntil : rangeEndDate;
 
   for (let date = firstDate; date <= lastDate; date = addDays(date, 1)) {
-    if (isRepeatDate(repeat, first.startDate, date) && !event.excludedDates.includes(date)) {
+    if (
+      isRepeatDate(repeat, first.startDate, date) &&
+      !event.excludedDates.includes(date)
+    ) {
       const occurrence = buildOccurrence(event, first, date);
       if (hasOverlap(occurrence, range)) {
         yield occurrence;
@@ -84,8 +136,13 @@ export function* iterateOccurrences(event: EventRow, range: TimeRange): Generato
 
 /** Throws a 404 unless an occurrence of `event` starts on `date`. */
 export function getOccurrence(event: EventRow, date: string): Occurrence {
-  const range = resolveRangeFilter({ from: date, to: addDays(date, 1) }, event.timeZone);
-  const occurrence = [...iterateOccurrences(event, range)].find(({ startDate }) => startDate === date);
+  const range = resolveRangeFilter(
+    { from: date, to: addDays(date, 1) },
+    event.timeZone,
+  );
+  const occurrence = [...iterateOccurrences(event, range)].find(
+    ({ startDate }) => startDate === date,
+  );
   if (!occurrence) {
     throw new NotFoundError('event');
   }

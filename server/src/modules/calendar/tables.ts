@@ -1,10 +1,28 @@
 import { EVENT_SOURCES, REPEAT_FREQUENCIES } from '@worksprig/core/calendar';
 import { sql } from 'drizzle-orm';
-import { boolean, check, date, index, integer, jsonb, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { defineWorkspaceKey, defineWorkspaceReference, instant } from '../../platform/database/columns';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import {
+  defineWorkspaceKey,
+  defineWorkspaceReference,
+  instant,
+} from '../../platform/database/columns';
 import { defineUserIdColumn, users } from '../accounts/tables';
 import { contacts } from '../contacts/tables';
-import { defineRecordColumns, defineWorkspaceIdColumn } from '../workspaces/tables';
+import {
+  defineRecordColumns,
+  defineWorkspaceIdColumn,
+} from '../workspaces/tables';
 
 /** A single event, or a series whose `start` and `end` are those of its first occurrence. */
 export const events = pgTable(
@@ -31,7 +49,9 @@ export const events = pgTable(
     defineWorkspaceKey(table),
     index('events_start').on(table.workspaceId, table.start, table.id),
     index('events_end').on(table.workspaceId, table.end),
-    index('events_series').on(table.workspaceId).where(sql`${table.repeat} is not null`),
+    index('events_series')
+      .on(table.workspaceId)
+      .where(sql`${table.repeat} is not null`),
     index('events_organizer').on(table.organizerId),
     check('events_end_after_start', sql`${table.end} > ${table.start}`),
   ],
@@ -46,7 +66,11 @@ export const eventMembers = pgTable(
   },
   table => [
     primaryKey({ columns: [table.workspaceId, table.eventId, table.userId] }),
-    defineWorkspaceReference('event_members_event', [table.workspaceId, table.eventId], events),
+    defineWorkspaceReference(
+      'event_members_event',
+      [table.workspaceId, table.eventId],
+      events,
+    ),
     index('event_members_user').on(table.userId),
   ],
 );
@@ -61,9 +85,19 @@ export const eventContacts = pgTable(
     contactId: uuid().notNull(),
   },
   table => [
-    primaryKey({ columns: [table.workspaceId, table.eventId, table.role, table.contactId] }),
-    defineWorkspaceReference('event_contacts_event', [table.workspaceId, table.eventId], events),
-    defineWorkspaceReference('event_contacts_contact', [table.workspaceId, table.contactId], contacts),
+    primaryKey({
+      columns: [table.workspaceId, table.eventId, table.role, table.contactId],
+    }),
+    defineWorkspaceReference(
+      'event_contacts_event',
+      [table.workspaceId, table.eventId],
+      events,
+    ),
+    defineWorkspaceReference(
+      'event_contacts_contact',
+      [table.workspaceId, table.contactId],
+      contacts,
+    ),
     index('event_contacts_by_contact').on(table.workspaceId, table.contactId),
   ],
 );

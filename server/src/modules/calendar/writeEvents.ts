@@ -6,15 +6,29 @@ import { generateId } from '../../platform/database/columns';
 import { ValidationError } from '../../platform/errors';
 import { addDays, countDaysBetween } from '../../platform/time/zones';
 import { setParticipants } from './attendees';
-import { deleteEventRow, insertEventRow, lockCalendar, saveEventRow } from './eventRows';
+import {
+  deleteEventRow,
+  insertEventRow,
+  lockCalendar,
+  saveEventRow,
+} from './eventRows';
 import { notifyEventMembers } from './memberNotices';
 import { getFirstOccurrence, iterateOccurrences } from './occurrences';
 import { UNBOUNDED_RANGE } from './ranges';
-import { getEvent, getEventRow, type EventWithParticipants } from './readEvents';
+import {
+  getEvent,
+  getEventRow,
+  type EventWithParticipants,
+} from './readEvents';
 
-async function lockTarget(context: MemberContext, target: EventTarget): Promise<EventWithParticipants> {
+async function lockTarget(
+  context: MemberContext,
+  target: EventTarget,
+): Promise<EventWithParticipants> {
   if (target.scope && !target.occurrenceDate) {
-    throw new ValidationError({ occurrenceDate: 'Give the date of the occurrence to change.' });
+    throw new ValidationError({
+      occurrenceDate: 'Give the date of the occurrence to change.',
+    });
   }
   await lockCalendar(context);
   return getEvent(context, target);
@@ -39,17 +53,28 @@ async function removeFromSeries(
 }
 
 /** When a weekly or monthly series moves to another day, its exceptions move with it. */
-function applyChanges(previous: EventWithParticipants, changes: Partial<EventFields>) {
+function applyChanges(
+  previous: EventWithParticipants,
+  changes: Partial<EventFields>,
+) {
   const event = { ...previous, ...changes };
   const dayShift =
-    event.repeat === 'daily' ? 0 : countDaysBetween(previous.startDate, getFirstOccurrence(event).startDate);
+    event.repeat === 'daily'
+      ? 0
+      : countDaysBetween(
+          previous.startDate,
+          getFirstOccurrence(event).startDate,
+        );
   const excludedDates = event.excludedDates
     .filter(date => date >= previous.startDate)
     .map(date => addDays(date, dayShift));
   return { ...event, excludedDates };
 }
 
-export async function createEvent(context: MemberContext, input: ParsedInput<typeof operations.createEvent>) {
+export async function createEvent(
+  context: MemberContext,
+  input: ParsedInput<typeof operations.createEvent>,
+) {
   const { actor } = context;
   await lockCalendar(context);
   const { id } = await insertEventRow(context, {
@@ -66,25 +91,44 @@ export async function createEvent(context: MemberContext, input: ParsedInput<typ
 /** Changed occurrences of a series become a new event, which is the one returned. */
 export async function updateEvent(
   context: MemberContext,
-  { id, occurrenceDate, scope, ...changes }: ParsedInput<typeof operations.updateEvent>,
+  {
+    id,
+    occurrenceDate,
+    scope,
+    ...changes
+  }: ParsedInput<typeof operations.updateEvent>,
 ) {
   const previous = await lockTarget(context, { id, occurrenceDate, scope });
   const values = applyChanges(previous, changes);
   if (previous.repeat && occurrenceDate) {
     await removeFromSeries(context, previous, scope);
     values.id = generateId();
-    await insertEventRow(context, { ...values, repeat: scope === 'following' ? values.repeat : null });
+    await insertEventRow(context, {
+      ...values,
+      repeat: scope === 'following' ? values.repeat : null,
+    });
   } else {
     await saveEventRow(context, values);
     await setParticipants(context, id, changes);
   }
 
   const event = await getEvent(context, { id: values.id });
-  const addedMemberIds = event.memberIds.filter(userId => !previous.memberIds.includes(userId));
+  const addedMemberIds = event.memberIds.filter(
+    userId => !previous.memberIds.includes(userId),
+  );
   await notifyEventMembers(context, 'added', event, addedMemberIds);
-  if (event.start !== previous.start || event.end !== previous.end || event.place !== previous.place) {
-    const retainedMemberIds = event.memberIds.filter(userId => previous.memberIds.includes(userId));
-    await notifyEventMembers(context, 'moved', event, [event.organizerId, ...retainedMemberIds]);
+  if (
+    event.start !== previous.start ||
+    event.end !== previous.end ||
+    event.place !== previous.place
+  ) {
+    const retainedMemberIds = event.memberIds.filter(userId =>
+      previous.memberIds.includes(userId),
+    );
+    await notifyEventMembers(context, 'moved', event, [
+      event.organizerId,
+      ...retainedMemberIds,
+    ]);
     for (const serverModule of context.bindings.modules) {
       await serverModule.handleEventMove?.(context, event.id);
     }
@@ -102,10 +146,13 @@ export async function deleteEvent(context: MemberContext, target: EventTarget) {
     }
     await deleteEventRow(context, event.id);
   }
-  const isSingleOccurrence = target.occurrenceDate && target.scope !== 'following';
-  await notifyEventMembers(context, 'cancelled', isSingleOccurrence ? { ...event, repeat: null } : event, [
-    event.organizerId,
-    ...event.memberIds,
-  ]);
+  const isSingleOccurrence =
+    target.occurrenceDate && target.scope !== 'following';
+  await notifyEventMembers(
+    context,
+    'cancelled',
+    isSingleOccurrence ? { ...event, repeat: null } : event,
+    [event.organizerId, ...event.memberIds],
+  );
   return event;
 }

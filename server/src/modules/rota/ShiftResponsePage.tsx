@@ -17,8 +17,16 @@ interface ResponseFormProps {
 function ResponseForm({ shifts, status, label }: ResponseFormProps) {
   return (
     <form method="post">
-      <input type="hidden" name="shiftIds" value={shifts.map(shift => shift.id).join()} />
-      <button name="status" value={status} className={`button full-width ${status === 'declined' ? 'secondary' : ''}`}>
+      <input
+        type="hidden"
+        name="shiftIds"
+        value={shifts.map(shift => shift.id).join()}
+      />
+      <button
+        name="status"
+        value={status}
+        className={`button full-width ${status === 'declined' ? 'secondary' : ''}`}
+      >
         {label}
       </button>
     </form>
@@ -33,10 +41,16 @@ function ShiftCard({ shift, timeZone }: { shift: Shift; timeZone: string }) {
         <span className="badge">{STATUS_LABELS[shift.status]}</span>
       </div>
       <p className="muted">{formatRangeInZone(shift, timeZone)}</p>
-      {shift.hasClash && <p className="alert">This overlaps another of your shifts.</p>}
+      {shift.hasClash && (
+        <p className="alert">This overlaps another of your shifts.</p>
+      )}
       <div className="actions">
-        {shift.status !== 'declined' && <ResponseForm shifts={[shift]} status="declined" label="Decline" />}
-        {shift.status !== 'accepted' && <ResponseForm shifts={[shift]} status="accepted" label="Accept" />}
+        {shift.status !== 'declined' && (
+          <ResponseForm shifts={[shift]} status="declined" label="Decline" />
+        )}
+        {shift.status !== 'accepted' && (
+          <ResponseForm shifts={[shift]} status="accepted" label="Accept" />
+        )}
       </div>
     </section>
   );
@@ -49,18 +63,33 @@ interface ShiftResponsePageProps {
   shifts: Shift[];
 }
 
-export function ShiftResponsePage({ businessName, memberName, timeZone, shifts }: ShiftResponsePageProps) {
+export function ShiftResponsePage({
+  businessName,
+  memberName,
+  timeZone,
+  shifts,
+}: ShiftResponsePageProps) {
   const unansweredShifts = shifts.filter(shift => shift.status === 'assigned');
   return (
-    <PageShell title="Your shifts" businessName={businessName} stylesheets={['rota.css']}>
+    <PageShell
+      title="Your shifts"
+      businessName={businessName}
+      stylesheets={['rota.css']}
+    >
       <section className="card">
         <h1>Shifts for {memberName}</h1>
         <p className="muted">
-          {unansweredShifts.length > 0 ? 'Accept the shifts that you can work.' : 'Nothing is waiting for your answer.'}{' '}
+          {unansweredShifts.length > 0
+            ? 'Accept the shifts that you can work.'
+            : 'Nothing is waiting for your answer.'}{' '}
           Times are in {timeZone.replaceAll('_', ' ')}.
         </p>
         {unansweredShifts.length > 1 && (
-          <ResponseForm shifts={unansweredShifts} status="accepted" label={`Accept all ${unansweredShifts.length}`} />
+          <ResponseForm
+            shifts={unansweredShifts}
+            status="accepted"
+            label={`Accept all ${unansweredShifts.length}`}
+          />
         )}
       </section>
       {shifts.map(shift => (

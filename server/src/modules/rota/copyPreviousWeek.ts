@@ -6,7 +6,12 @@ import { eq, gte, inArray, lt } from 'drizzle-orm';
 import type { MemberContext } from '../../platform/context';
 import { matchWorkspace } from '../../platform/database/queries';
 import { formatInstant } from '../../platform/time/clock';
-import { addDays, getDayStart, getLocalTime, resolveLocalTime } from '../../platform/time/zones';
+import {
+  addDays,
+  getDayStart,
+  getLocalTime,
+  resolveLocalTime,
+} from '../../platform/time/zones';
 import { memberships } from '../workspaces';
 import { lockRota } from './lockRota';
 import { findShifts } from './readShifts';
@@ -16,17 +21,28 @@ import { createShifts } from './writeShifts';
 /** Keeps the wall-clock time across a clock change. */
 function addWeek(instant: string, timeZone: string): string {
   const { date, minuteOfDay } = getLocalTime(Date.parse(instant), timeZone);
-  return formatInstant(resolveLocalTime(addDays(date, 7), minuteOfDay, timeZone));
+  return formatInstant(
+    resolveLocalTime(addDays(date, 7), minuteOfDay, timeZone),
+  );
 }
 
-function getShiftKey(shift: Pick<Shift, 'rotaName' | 'memberId' | 'start' | 'end'>): string {
+function getShiftKey(
+  shift: Pick<Shift, 'rotaName' | 'memberId' | 'start' | 'end'>,
+): string {
   return [shift.memberId, shift.start, shift.end, shift.rotaName].join();
 }
 
 /** The shifts of current members that start in the seven days from `weekStart`. */
-function listWeekShifts(context: MemberContext, weekStart: string, rotaName: string | undefined) {
+function listWeekShifts(
+  context: MemberContext,
+  weekStart: string,
+  rotaName: string | undefined,
+) {
   const { timeZone } = context.actor;
-  const memberIdQuery = context.db.select({ userId: memberships.userId }).from(memberships).where(matchWorkspace(context, memberships));
+  const memberIdQuery = context.db
+    .select({ userId: memberships.userId })
+    .from(memberships)
+    .where(matchWorkspace(context, memberships));
   return findShifts(
     context,
     gte(shifts.start, getDayStart(weekStart, timeZone)),
@@ -43,7 +59,11 @@ export async function copyPreviousWeek(
 ) {
   const { timeZone } = context.actor;
   await lockRota(context);
-  const sourceShifts = await listWeekShifts(context, addDays(weekStart, -7), rotaName);
+  const sourceShifts = await listWeekShifts(
+    context,
+    addDays(weekStart, -7),
+    rotaName,
+  );
   const existingShifts = await listWeekShifts(context, weekStart, rotaName);
   const existingKeys = new Set(existingShifts.map(getShiftKey));
   const copies = sourceShifts
@@ -57,6 +77,10 @@ export async function copyPreviousWeek(
           }
         : [],
     )
-    .filter(copy => isEndAfterStart(copy) && !existingKeys.has(getShiftKey(copy)));
-  return copies.length > 0 ? createShifts(context, { shifts: copies }) : { items: [] };
+    .filter(
+      copy => isEndAfterStart(copy) && !existingKeys.has(getShiftKey(copy)),
+    );
+  return copies.length > 0
+    ? createShifts(context, { shifts: copies })
+    : { items: [] };
 }

@@ -3,7 +3,11 @@ import type { Router } from 'express';
 import { ICalEventStatus, type ICalEventData } from 'ical-generator';
 import type { Context } from '../../platform/context';
 import { DAY_MS, getInstant } from '../../platform/time/clock';
-import { getFeedByToken, listEventFeedEntries, renderCalendarFile } from '../calendar';
+import {
+  getFeedByToken,
+  listEventFeedEntries,
+  renderCalendarFile,
+} from '../calendar';
 import { createWorkspaceContext, getMember } from '../workspaces';
 import { listMemberShifts } from './readShifts';
 
@@ -17,14 +21,23 @@ function buildShiftEntry(shift: Shift): ICalEventData {
     summary: `Shift: ${shift.rotaName}`,
     start: new Date(shift.start),
     end: new Date(shift.end),
-    status: shift.status === 'accepted' ? ICalEventStatus.CONFIRMED : ICalEventStatus.TENTATIVE,
+    status:
+      shift.status === 'accepted'
+        ? ICalEventStatus.CONFIRMED
+        : ICalEventStatus.TENTATIVE,
   };
 }
 
 /** The calendar feed is served here because it holds shifts as well as events. */
-export function registerFeedRoute(router: Router, serverContext: Context): void {
+export function registerFeedRoute(
+  router: Router,
+  serverContext: Context,
+): void {
   router.get('/calendar-feed/:token.ics', async (request, response) => {
-    const { workspaceId, userId } = await getFeedByToken(serverContext, request.params.token);
+    const { workspaceId, userId } = await getFeedByToken(
+      serverContext,
+      request.params.token,
+    );
     const context = await createWorkspaceContext(serverContext, workspaceId);
     await getMember(context, userId);
     const range = {
@@ -38,6 +51,12 @@ export function registerFeedRoute(router: Router, serverContext: Context): void 
     response
       .set('Cache-Control', 'no-store')
       .type('text/calendar')
-      .send(renderCalendarFile(context, { name: context.workspace.name, ttl: REFRESH_INTERVAL_SECONDS }, entries));
+      .send(
+        renderCalendarFile(
+          context,
+          { name: context.workspace.name, ttl: REFRESH_INTERVAL_SECONDS },
+          entries,
+        ),
+      );
   });
 }

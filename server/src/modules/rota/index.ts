@@ -1,3 +1,8 @@
 export { rotaModule } from './module';
-export { getShift, listShifts, listTodayShifts, listUnfilledShifts } from './readShifts';
+export {
+  getShift,
+  listShifts,
+  listTodayShifts,
+  listUnfilledShifts,
+} from './readShifts';
 export { shifts } from './tables';

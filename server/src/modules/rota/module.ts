@@ -6,7 +6,14 @@ import { registerFeedRoute } from './feedRoute';
 import { shiftNoticeJob } from './notices';
 import { getShift, listRotas, listShifts } from './readShifts';
 import { registerResponseRoutes } from './responseRoutes';
-import { createShift, createShifts, deleteShift, releaseMemberShifts, respondToShift, updateShift } from './writeShifts';
+import {
+  createShift,
+  createShifts,
+  deleteShift,
+  releaseMemberShifts,
+  respondToShift,
+  updateShift,
+} from './writeShifts';
 
 export const rotaModule: ServerModule = {
   handlers: [
@@ -19,10 +26,18 @@ export const rotaModule: ServerModule = {
     defineHandler(operations.updateShift, updateShift),
     defineHandler(operations.deleteShift, deleteShift),
     defineHandler(operations.acceptShift, (context, { id }) =>
-      respondToShift(context, { id, userId: context.actor.userId, status: 'accepted' }),
+      respondToShift(context, {
+        id,
+        userId: context.actor.userId,
+        status: 'accepted',
+      }),
     ),
     defineHandler(operations.declineShift, (context, { id }) =>
-      respondToShift(context, { id, userId: context.actor.userId, status: 'declined' }),
+      respondToShift(context, {
+        id,
+        userId: context.actor.userId,
+        status: 'declined',
+      }),
     ),
   ],
   jobs: [shiftNoticeJob],

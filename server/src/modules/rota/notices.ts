@@ -1,9 +1,17 @@
 import { getUserName } from '@worksprig/core/accounts';
-import { formatCount, getRecordPath, joinDetails } from '@worksprig/core/common';
+import {
+  formatCount,
+  getRecordPath,
+  joinDetails,
+} from '@worksprig/core/common';
 import { isUnfilled } from '@worksprig/core/rota';
 import { eq, gt } from 'drizzle-orm';
 import * as z from 'zod';
-import { runInTransaction, type MemberContext, type WorkspaceContext } from '../../platform/context';
+import {
+  runInTransaction,
+  type MemberContext,
+  type WorkspaceContext,
+} from '../../platform/context';
 import { matchWorkspace } from '../../platform/database/queries';
 import { buildAppUrl } from '../../platform/http/appUrl';
 import { defineJob, enqueueJob } from '../../platform/jobs/job';
@@ -30,23 +38,43 @@ function getRotaPath(shift: ShiftRow, timeZone: string): string {
   return `/calendar?view=rota&date=${getLocalDate(Date.parse(shift.start), timeZone)}`;
 }
 
-async function sendShiftNotice(context: WorkspaceContext, userId: string): Promise<void> {
+async function sendShiftNotice(
+  context: WorkspaceContext,
+  userId: string,
+): Promise<void> {
   const { db, clock, settings, workspace } = context;
   const now = getInstant(clock);
-  const pendingCondition = matchWorkspace(context, shifts, eq(shifts.memberId, userId), eq(shifts.isNoticePending, true));
+  const pendingCondition = matchWorkspace(
+    context,
+    shifts,
+    eq(shifts.memberId, userId),
+    eq(shifts.isNoticePending, true),
+  );
   await lockRota(context);
-  const pendingShifts = await findShifts(context, pendingCondition, gt(shifts.end, now));
+  const pendingShifts = await findShifts(
+    context,
+    pendingCondition,
+    gt(shifts.end, now),
+  );
   const [firstShift] = pendingShifts;
   if (!firstShift) {
     return;
   }
-  await db.update(shifts).set({ isNoticePending: false, notifiedAt: now }).where(pendingCondition);
+  await db
+    .update(shifts)
+    .set({ isNoticePending: false, notifiedAt: now })
+    .where(pendingCondition);
 
   const { timeZone } = await getUser(context, userId);
   const isSingle = pendingShifts.length === 1;
   const title = `You have ${formatCount(pendingShifts.length, 'shift')} to confirm`;
-  const path = isSingle ? getRecordPath({ type: 'shift', id: firstShift.id }) : getRotaPath(firstShift, timeZone);
-  const expiresAt = pendingShifts.reduce((latest, { end }) => (end > latest ? end : latest), now);
+  const path = isSingle
+    ? getRecordPath({ type: 'shift', id: firstShift.id })
+    : getRotaPath(firstShift, timeZone);
+  const expiresAt = pendingShifts.reduce(
+    (latest, { end }) => (end > latest ? end : latest),
+    now,
+  );
   await notifyUser(context, {
     userId,
     kind: 'shift',
@@ -57,10 +85,16 @@ async function sendShiftNotice(context: WorkspaceContext, userId: string): Promi
       title,
       workspaceName: workspace.name,
       shifts: pendingShifts.map(shift => ({
-        rotaName: shift.notifiedAt ? `${shift.rotaName} (changed)` : shift.rotaName,
+        rotaName: shift.notifiedAt
+          ? `${shift.rotaName} (changed)`
+          : shift.rotaName,
         time: formatRangeInZone(shift, timeZone),
       })),
-      responseUrl: buildResponseUrl(context, { workspaceId: workspace.id, userId, expiresAt }),
+      responseUrl: buildResponseUrl(context, {
+        workspaceId: workspace.id,
+        userId,
+        expiresAt,
+      }),
       appUrl: buildAppUrl(settings, path),
     }),
   });
@@ -71,19 +105,28 @@ export const shiftNoticeJob = defineJob({
   payload: z.object({ workspaceId: z.string(), userId: z.string() }),
   async run(context, { workspaceId, userId }) {
     if (await context.db.$count(workspaces, eq(workspaces.id, workspaceId))) {
-      await runInTransaction(await createWorkspaceContext(context, workspaceId), transaction =>
-        sendShiftNotice(transaction, userId),
+      await runInTransaction(
+        await createWorkspaceContext(context, workspaceId),
+        transaction => sendShiftNotice(transaction, userId),
       );
     }
   },
 });
 
 /** Debounces the member's notice. A recent one means that the rota is still being edited, so the next waits longer. */
-export async function scheduleShiftNotice(context: WorkspaceContext, userId: string): Promise<void> {
+export async function scheduleShiftNotice(
+  context: WorkspaceContext,
+  userId: string,
+): Promise<void> {
   const { db, clock, workspace } = context;
   const recentCount = await db.$count(
     shifts,
-    matchWorkspace(context, shifts, eq(shifts.memberId, userId), gt(shifts.notifiedAt, getInstant(clock, -RECENT_NOTICE_WINDOW_MS))),
+    matchWorkspace(
+      context,
+      shifts,
+      eq(shifts.memberId, userId),
+      gt(shifts.notifiedAt, getInstant(clock, -RECENT_NOTICE_WINDOW_MS)),
+    ),
   );
   await enqueueJob(
     context,
@@ -91,12 +134,19 @@ export async function scheduleShiftNotice(context: WorkspaceContext, userId: str
     { workspaceId: workspace.id, userId },
     {
       key: `${workspace.id}:${userId}`,
-      runAt: getInstant(clock, recentCount > 0 ? FURTHER_NOTICE_DELAY_MS : FIRST_NOTICE_DELAY_MS),
+      runAt: getInstant(
+        clock,
+        recentCount > 0 ? FURTHER_NOTICE_DELAY_MS : FIRST_NOTICE_DELAY_MS,
+      ),
     },
   );
 }
 
-export async function notifyShiftDeclined(context: WorkspaceContext, shift: ShiftRow, memberId: string): Promise<void> {
+export async function notifyShiftDeclined(
+  context: WorkspaceContext,
+  shift: ShiftRow,
+  memberId: string,
+): Promise<void> {
   const { ownerId } = context.workspace;
   if (memberId === ownerId) {
     return;
@@ -112,10 +162,17 @@ export async function notifyShiftDeclined(context: WorkspaceContext, shift: Shif
 }
 
 /** Tells a member who expects to work `shift` that they no longer do. */
-export async function notifyShiftRemoved(context: MemberContext, shift: ShiftRow): Promise<void> {
+export async function notifyShiftRemoved(
+  context: MemberContext,
+  shift: ShiftRow,
+): Promise<void> {
   const { memberId } = shift;
-  const isKnownToMember = shift.status === 'accepted' || shift.notifiedAt !== null;
-  const isExpected = isKnownToMember && !isUnfilled(shift) && shift.end > getInstant(context.clock);
+  const isKnownToMember =
+    shift.status === 'accepted' || shift.notifiedAt !== null;
+  const isExpected =
+    isKnownToMember &&
+    !isUnfilled(shift) &&
+    shift.end > getInstant(context.clock);
   if (!memberId || memberId === context.actor.userId || !isExpected) {
     return;
   }

@@ -2,7 +2,17 @@ import type { TimeRange } from '@worksprig/core/calendar';
 import { LIMITS, type ParsedInput } from '@worksprig/core/common';
 import type * as operations from '@worksprig/core/rota';
 import type { Shift } from '@worksprig/core/rota';
-import { and, eq, exists, getTableColumns, gt, lt, ne, sql, type SQL } from 'drizzle-orm';
+import {
+  and,
+  eq,
+  exists,
+  getTableColumns,
+  gt,
+  lt,
+  ne,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
 import type { MemberContext, WorkspaceContext } from '../../platform/context';
 import { queryPage } from '../../platform/database/paging';
@@ -44,15 +54,26 @@ function matchOverlap(range: TimeRange) {
 }
 
 /** The workspace's shifts that meet every condition, earliest first. */
-export function findShifts(context: WorkspaceContext, ...conditions: (SQL | undefined)[]) {
-  return selectShifts(context).where(matchWorkspace(context, shifts, ...conditions)).orderBy(shifts.start, shifts.id);
+export function findShifts(
+  context: WorkspaceContext,
+  ...conditions: (SQL | undefined)[]
+) {
+  return selectShifts(context)
+    .where(matchWorkspace(context, shifts, ...conditions))
+    .orderBy(shifts.start, shifts.id);
 }
 
-export async function getShift(context: WorkspaceContext, { id }: { id: string }) {
+export async function getShift(
+  context: WorkspaceContext,
+  { id }: { id: string },
+) {
   return requireRow(await findShifts(context, eq(shifts.id, id)), 'shift');
 }
 
-export function listShifts(context: MemberContext, input: ParsedInput<typeof operations.listShifts>) {
+export function listShifts(
+  context: MemberContext,
+  input: ParsedInput<typeof operations.listShifts>,
+) {
   const { rotaName, memberId, status } = input;
   return queryPage(selectShifts(context), input, {
     where: matchWorkspace(
@@ -79,17 +100,36 @@ export async function listRotas(context: WorkspaceContext) {
 }
 
 /** The shifts of `userId` in `range`, except the declined ones. */
-export function listMemberShifts(context: WorkspaceContext, userId: string, range: TimeRange): Promise<Shift[]> {
-  return findShifts(context, eq(shifts.memberId, userId), ne(shifts.status, 'declined'), matchOverlap(range));
+export function listMemberShifts(
+  context: WorkspaceContext,
+  userId: string,
+  range: TimeRange,
+): Promise<Shift[]> {
+  return findShifts(
+    context,
+    eq(shifts.memberId, userId),
+    ne(shifts.status, 'declined'),
+    matchOverlap(range),
+  );
 }
 
 export function listTodayShifts(context: MemberContext): Promise<Shift[]> {
   const { userId, timeZone } = context.actor;
   const today = getLocalDate(context.clock.now(), timeZone);
-  return listMemberShifts(context, userId, resolveRangeFilter({ from: today, to: today }, timeZone));
+  return listMemberShifts(
+    context,
+    userId,
+    resolveRangeFilter({ from: today, to: today }, timeZone),
+  );
 }
 
 /** The declined shifts that are not over, which the owner has to reassign. */
-export function listUnfilledShifts(context: WorkspaceContext): Promise<Shift[]> {
-  return findShifts(context, eq(shifts.status, 'declined'), gt(shifts.end, getInstant(context.clock))).limit(LIMITS.pageSize);
+export function listUnfilledShifts(
+  context: WorkspaceContext,
+): Promise<Shift[]> {
+  return findShifts(
+    context,
+    eq(shifts.status, 'declined'),
+    gt(shifts.end, getInstant(context.clock)),
+  ).limit(LIMITS.pageSize);
 }

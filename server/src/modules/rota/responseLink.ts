@@ -14,17 +14,32 @@ const responseGrantSchema = z.object({
 
 type ResponseGrant = z.infer<typeof responseGrantSchema>;
 
-export function buildResponseUrl({ settings }: Context, grant: ResponseGrant): string {
+export function buildResponseUrl(
+  { settings }: Context,
+  grant: ResponseGrant,
+): string {
   return `${settings.PUBLIC_URL}/rota/${encryptToken(settings.APP_SECRET, TOKEN_PURPOSE, grant)}`;
 }
 
-export function readResponseToken({ settings, clock }: Context, token: string): ResponseGrant {
-  const grant = decryptToken(settings.APP_SECRET, TOKEN_PURPOSE, token, responseGrantSchema);
+export function readResponseToken(
+  { settings, clock }: Context,
+  token: string,
+): ResponseGrant {
+  const grant = decryptToken(
+    settings.APP_SECRET,
+    TOKEN_PURPOSE,
+    token,
+    responseGrantSchema,
+  );
   if (!grant) {
     throw new NotFoundError('link');
   }
   if (grant.expiresAt <= getInstant(clock)) {
-    throw new ProblemError(410, 'link_expired', 'These shifts are over. Open Worksprig to see your current rota.');
+    throw new ProblemError(
+      410,
+      'link_expired',
+      'These shifts are over. Open Worksprig to see your current rota.',
+    );
   }
   return grant;
 }

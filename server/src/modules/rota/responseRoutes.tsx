@@ -16,7 +16,10 @@ import { shifts } from './tables';
 import { respondToShift } from './writeShifts';
 
 const responseFormSchema = z.object({
-  shiftIds: z.string().transform(text => text.split(',')).pipe(z.array(idSchema).max(LIMITS.pageSize)),
+  shiftIds: z
+    .string()
+    .transform(text => text.split(','))
+    .pipe(z.array(idSchema).max(LIMITS.pageSize)),
   status: z.enum(['accepted', 'declined']),
 });
 
@@ -27,19 +30,37 @@ async function resolveToken(serverContext: Context, token: string) {
   return { context, userId };
 }
 
-export function registerResponseRoutes(router: Router, serverContext: Context): void {
+export function registerResponseRoutes(
+  router: Router,
+  serverContext: Context,
+): void {
   router.get('/rota/:token', async (request, response) => {
-    const { context, userId } = await resolveToken(serverContext, request.params.token);
+    const { context, userId } = await resolveToken(
+      serverContext,
+      request.params.token,
+    );
     const user = await getUser(context, userId);
-    const upcomingShifts = await findShifts(context, eq(shifts.memberId, userId), gt(shifts.end, getInstant(context.clock))).limit(LIMITS.pageSize);
+    const upcomingShifts = await findShifts(
+      context,
+      eq(shifts.memberId, userId),
+      gt(shifts.end, getInstant(context.clock)),
+    ).limit(LIMITS.pageSize);
     sendPage(
       response,
-      <ShiftResponsePage businessName={context.workspace.name} memberName={getUserName(user)} timeZone={user.timeZone} shifts={upcomingShifts} />,
+      <ShiftResponsePage
+        businessName={context.workspace.name}
+        memberName={getUserName(user)}
+        timeZone={user.timeZone}
+        shifts={upcomingShifts}
+      />,
     );
   });
 
   router.post('/rota/:token', parseFormBody, async (request, response) => {
-    const { context, userId } = await resolveToken(serverContext, request.params.token);
+    const { context, userId } = await resolveToken(
+      serverContext,
+      request.params.token,
+    );
     const { shiftIds, status } = parseInput(responseFormSchema, request.body);
     await runInTransaction(context, async transaction => {
       for (const id of shiftIds) {

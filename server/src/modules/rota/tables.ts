@@ -1,6 +1,13 @@
 import { SHIFT_STATUSES } from '@worksprig/core/rota';
 import { sql } from 'drizzle-orm';
-import { boolean, check, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  check,
+  index,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { defineWorkspaceKey, instant } from '../../platform/database/columns';
 import { users } from '../accounts/tables';
 import { defineRecordColumns } from '../workspaces/tables';

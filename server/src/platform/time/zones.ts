@@ -137,11 +137,17 @@ export function listOffsetPeriods(
 
 /** Whether clocks going back make the wall-clock time of `epochMs` occur twice. */
 export function isRepeatedTime(epochMs: number, timeZone: string): boolean {
-  const [before, after] = listOffsetPeriods(epochMs - DAY_MS, epochMs + DAY_MS, timeZone);
+  const [before, after] = listOffsetPeriods(
+    epochMs - DAY_MS,
+    epochMs + DAY_MS,
+    timeZone,
+  );
   if (!before || !after) {
     return false;
   }
   const repeatedMs = before.offsetMs - after.offsetMs;
-  return after.startMs - repeatedMs <= epochMs && epochMs < after.startMs + repeatedMs;
+  return (
+    after.startMs - repeatedMs <= epochMs &&
+    epochMs < after.startMs + repeatedMs
+  );
 }
-

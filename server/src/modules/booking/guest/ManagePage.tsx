@@ -18,13 +18,27 @@ interface BookingCardProps extends Omit<ManagePageProps, 'managePath'> {
   children: ReactNode;
 }
 
-function BookingCard({ businessName, booking, title, message, isSuccess, children }: BookingCardProps) {
+function BookingCard({
+  businessName,
+  booking,
+  title,
+  message,
+  isSuccess,
+  children,
+}: BookingCardProps) {
   const { timeZone } = booking;
   return (
-    <PageShell title={title} businessName={businessName} stylesheets={['booking.css']}>
+    <PageShell
+      title={title}
+      businessName={businessName}
+      stylesheets={['booking.css']}
+    >
       <section className="card">
         <div className="outcome">
-          <span className={isSuccess ? 'status-icon success' : 'status-icon'} aria-hidden="true" />
+          <span
+            className={isSuccess ? 'status-icon success' : 'status-icon'}
+            aria-hidden="true"
+          />
           <h1>{title}</h1>
           <p className="muted">{message}</p>
         </div>
@@ -43,10 +57,18 @@ function BookingCard({ businessName, booking, title, message, isSuccess, childre
   );
 }
 
-export function ConfirmedBookingPage({ managePath, ...cardProps }: ManagePageProps) {
+export function ConfirmedBookingPage({
+  managePath,
+  ...cardProps
+}: ManagePageProps) {
   const { email, page } = cardProps.booking;
   return (
-    <BookingCard {...cardProps} isSuccess title="You’re booked" message={`We sent a confirmation and a calendar invitation to ${email}.`}>
+    <BookingCard
+      {...cardProps}
+      isSuccess
+      title="You’re booked"
+      message={`We sent a confirmation and a calendar invitation to ${email}.`}
+    >
       <a className="button full-width" href={`${managePath}/invitation.ics`}>
         Add to calendar
       </a>
@@ -66,8 +88,14 @@ export function ConfirmedBookingPage({ managePath, ...cardProps }: ManagePagePro
 export function ClosedBookingPage({ businessName, booking }: ManagePageProps) {
   const wording =
     booking.status === 'cancelled'
-      ? { title: 'Booking cancelled', message: 'This booking will not take place.' }
-      : { title: 'This booking has begun or is over', message: 'It can no longer be changed here.' };
+      ? {
+          title: 'Booking cancelled',
+          message: 'This booking will not take place.',
+        }
+      : {
+          title: 'This booking has begun or is over',
+          message: 'It can no longer be changed here.',
+        };
   return (
     <BookingCard businessName={businessName} booking={booking} {...wording}>
       {booking.page.active && (
@@ -79,9 +107,16 @@ export function ClosedBookingPage({ businessName, booking }: ManagePageProps) {
   );
 }
 
-export function CancelBookingPage({ managePath, ...cardProps }: ManagePageProps) {
+export function CancelBookingPage({
+  managePath,
+  ...cardProps
+}: ManagePageProps) {
   return (
-    <BookingCard {...cardProps} title="Cancel this booking?" message="Your time will be offered to someone else.">
+    <BookingCard
+      {...cardProps}
+      title="Cancel this booking?"
+      message="Your time will be offered to someone else."
+    >
       <a className="button secondary" href={managePath}>
         Keep it
       </a>

@@ -15,20 +15,50 @@ interface GuestFieldsProps {
   consentWording: string | undefined;
 }
 
-export function GuestFields({ form: { values, errors }, questions, consentWording }: GuestFieldsProps) {
-  const getFieldProps = (name: string) => ({ name, defaultValue: values[name], error: errors[name] });
+export function GuestFields({
+  form: { values, errors },
+  questions,
+  consentWording,
+}: GuestFieldsProps) {
+  const getFieldProps = (name: string) => ({
+    name,
+    defaultValue: values[name],
+    error: errors[name],
+  });
   return (
     <>
       <div className="field-pair">
-        <FormField {...getFieldProps('name')} label="Name" autoComplete="name" maxLength={100} required />
-        <FormField {...getFieldProps('email')} label="Email" type="email" autoComplete="email" required />
+        <FormField
+          {...getFieldProps('name')}
+          label="Name"
+          autoComplete="name"
+          maxLength={100}
+          required
+        />
+        <FormField
+          {...getFieldProps('email')}
+          label="Email"
+          type="email"
+          autoComplete="email"
+          required
+        />
       </div>
       {questions.map((question, index) => (
-        <FormField key={index} {...getFieldProps(`answers.${index}`)} label={question} placeholder="Optional" isMultiline />
+        <FormField
+          key={index}
+          {...getFieldProps(`answers.${index}`)}
+          label={question}
+          placeholder="Optional"
+          isMultiline
+        />
       ))}
       {consentWording && (
         <label className="checkbox">
-          <input type="checkbox" name="joinMailingList" defaultChecked={values.joinMailingList !== undefined} />
+          <input
+            type="checkbox"
+            name="joinMailingList"
+            defaultChecked={values.joinMailingList !== undefined}
+          />
           {consentWording}
         </label>
       )}
@@ -47,7 +77,15 @@ interface SchedulePageProps {
   children?: ReactNode;
 }
 
-export function SchedulePage({ businessName, page, hostName, month, form, currentTime, children }: SchedulePageProps) {
+export function SchedulePage({
+  businessName,
+  page,
+  hostName,
+  month,
+  form,
+  currentTime,
+  children,
+}: SchedulePageProps) {
   const title = currentTime ? `Reschedule ${page.title}` : page.title;
   return (
     <PageShell
@@ -64,22 +102,36 @@ export function SchedulePage({ businessName, page, hostName, month, form, curren
           <FactList
             facts={[
               { icon: 'calendar', text: currentTime && `Now ${currentTime}` },
-              { icon: 'clock', text: joinDetails(formatDuration(page.durationMin), page.capacity > 1 && `Up to ${page.capacity} people`) },
+              {
+                icon: 'clock',
+                text: joinDetails(
+                  formatDuration(page.durationMin),
+                  page.capacity > 1 && `Up to ${page.capacity} people`,
+                ),
+              },
               { icon: 'person', text: hostName },
               { icon: 'place', text: page.place },
             ]}
           />
-          {page.description && <p className="description">{page.description}</p>}
+          {page.description && (
+            <p className="description">{page.description}</p>
+          )}
         </section>
         <div>
           <p id="load-error" className="alert" role="alert" hidden>
             The times didn’t load. Check your connection and try again.
           </p>
-          <SlotPicker month={month} selectedStart={form.values.start} error={form.errors.start ?? form.errors.timeZone} />
+          <SlotPicker
+            month={month}
+            selectedStart={form.values.start}
+            error={form.errors.start ?? form.errors.timeZone}
+          />
           <section id="details" className="details">
             <p id="chosen-time" className="chosen-time" role="status" />
             {children}
-            <button className="button full-width">{currentTime ? 'Confirm new time' : 'Confirm booking'}</button>
+            <button className="button full-width">
+              {currentTime ? 'Confirm new time' : 'Confirm booking'}
+            </button>
           </section>
         </div>
       </form>

@@ -1,4 +1,8 @@
-import { addDays, countDaysBetween, formatInZone } from '../../../platform/time/zones';
+import {
+  addDays,
+  countDaysBetween,
+  formatInZone,
+} from '../../../platform/time/zones';
 import { formatZoneName } from '../zoneLabels';
 import { PageIcon } from './PageIcon';
 import { getNextMonthStart, type SlotMonth } from './slotMonth';
@@ -6,17 +10,35 @@ import { getNextMonthStart, type SlotMonth } from './slotMonth';
 const WEEKDAY_LABELS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
 function formatDay(date: string): string {
-  return formatInZone(Date.parse(date), 'UTC', { weekday: 'long', day: 'numeric', month: 'long' });
+  return formatInZone(Date.parse(date), 'UTC', {
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+  });
 }
 
 function buildViewHref({ timeZone }: SlotMonth, date: string): string {
   return `?${new URLSearchParams({ date, timeZone })}`;
 }
 
-function MonthLink({ month, direction }: { month: SlotMonth; direction: 'previous' | 'next' }) {
-  const [label, date] = direction === 'next' ? ['Next month', month.nextMonthStart] : ['Previous month', month.previousMonthStart];
+function MonthLink({
+  month,
+  direction,
+}: {
+  month: SlotMonth;
+  direction: 'previous' | 'next';
+}) {
+  const [label, date] =
+    direction === 'next'
+      ? ['Next month', month.nextMonthStart]
+      : ['Previous month', month.previousMonthStart];
   return date ? (
-    <a id={`${direction}-month`} className="month-link" href={buildViewHref(month, date)} aria-label={label}>
+    <a
+      id={`${direction}-month`}
+      className="month-link"
+      href={buildViewHref(month, date)}
+      aria-label={label}
+    >
       <PageIcon name={direction} />
     </a>
   ) : (
@@ -29,8 +51,12 @@ function MonthLink({ month, direction }: { month: SlotMonth; direction: 'previou
 function MonthGrid({ month }: { month: SlotMonth }) {
   const { monthStart, availableDates, selectedDate } = month;
   const dayCount = countDaysBetween(monthStart, getNextMonthStart(monthStart));
-  const dates = Array.from({ length: dayCount }, (_, index) => addDays(monthStart, index));
-  const firstDayStyle = { gridColumnStart: new Date(monthStart).getUTCDay() || 7 };
+  const dates = Array.from({ length: dayCount }, (_, index) =>
+    addDays(monthStart, index),
+  );
+  const firstDayStyle = {
+    gridColumnStart: new Date(monthStart).getUTCDay() || 7,
+  };
   return (
     <div className="days">
       {WEEKDAY_LABELS.map(label => (
@@ -39,7 +65,10 @@ function MonthGrid({ month }: { month: SlotMonth }) {
         </span>
       ))}
       {dates.map((date, index) => {
-        const cellProps = { className: 'day', style: index === 0 ? firstDayStyle : undefined };
+        const cellProps = {
+          className: 'day',
+          style: index === 0 ? firstDayStyle : undefined,
+        };
         return availableDates.has(date) ? (
           <a
             key={date}
@@ -70,7 +99,10 @@ interface SlotPickerProps {
 /** Days are links, so it works without script. The page's script swaps it in place. */
 export function SlotPicker({ month, selectedStart, error }: SlotPickerProps) {
   const { timeZone, monthStart, selectedDate, times } = month;
-  const monthName = formatInZone(Date.parse(monthStart), 'UTC', { month: 'long', year: 'numeric' });
+  const monthName = formatInZone(Date.parse(monthStart), 'UTC', {
+    month: 'long',
+    year: 'numeric',
+  });
   return (
     <div id="picker" className="picker">
       <section>
@@ -82,7 +114,12 @@ export function SlotPicker({ month, selectedStart, error }: SlotPickerProps) {
         <MonthGrid month={month} />
         <label className="zone">
           <PageIcon name="globe" />
-          <select id="timeZone" name="timeZone" aria-label="Time zone" data-default-zone={month.isDefaultZone || undefined}>
+          <select
+            id="timeZone"
+            name="timeZone"
+            aria-label="Time zone"
+            data-default-zone={month.isDefaultZone || undefined}
+          >
             <option value={timeZone}>{formatZoneName(timeZone)}</option>
           </select>
         </label>
@@ -90,7 +127,9 @@ export function SlotPicker({ month, selectedStart, error }: SlotPickerProps) {
       </section>
       <section>
         <div className="picker-heading">
-          <h2 id="times-heading">{selectedDate ? formatDay(selectedDate) : 'No free times'}</h2>
+          <h2 id="times-heading">
+            {selectedDate ? formatDay(selectedDate) : 'No free times'}
+          </h2>
         </div>
         {error && (
           <p className="alert" role="alert">
@@ -98,12 +137,28 @@ export function SlotPicker({ month, selectedStart, error }: SlotPickerProps) {
           </p>
         )}
         {times.length === 0 ? (
-          <p className="muted">Nothing is free in {monthName}. {month.nextMonthStart ? 'Try the next month.' : 'Please check back later.'}</p>
+          <p className="muted">
+            Nothing is free in {monthName}.{' '}
+            {month.nextMonthStart
+              ? 'Try the next month.'
+              : 'Please check back later.'}
+          </p>
         ) : (
-          <div className="times" role="radiogroup" aria-labelledby="times-heading">
+          <div
+            className="times"
+            role="radiogroup"
+            aria-labelledby="times-heading"
+          >
             {times.map(({ start, label, summary }) => (
               <label key={start} className="time">
-                <input type="radio" name="start" value={start} data-summary={summary} defaultChecked={start === selectedStart} required />
+                <input
+                  type="radio"
+                  name="start"
+                  value={start}
+                  data-summary={summary}
+                  defaultChecked={start === selectedStart}
+                  required
+                />
                 <span>{label}</span>
               </label>
             ))}

@@ -3,7 +3,9 @@ import type { Request, Response } from 'express';
 import * as z from 'zod';
 import { convertToProblemError } from '../../../platform/http/errorHandler';
 
-const valuesSchema = z.record(z.string(), z.string().optional().catch(undefined)).catch({});
+const valuesSchema = z
+  .record(z.string(), z.string().optional().catch(undefined))
+  .catch({});
 
 /** What the guest last submitted, and why it was refused. */
 export interface FormState {
@@ -12,8 +14,13 @@ export interface FormState {
 }
 
 /** A link chooses the day and the zone, and can fill in or tick nothing. */
-export function buildInitialForm(request: Request, defaultTimeZone?: string): FormState {
-  const { date, timeZone = defaultTimeZone } = valuesSchema.parse({ ...request.query });
+export function buildInitialForm(
+  request: Request,
+  defaultTimeZone?: string,
+): FormState {
+  const { date, timeZone = defaultTimeZone } = valuesSchema.parse({
+    ...request.query,
+  });
   return { values: { date, timeZone }, errors: {} };
 }
 
@@ -24,7 +31,11 @@ interface FormHandlers {
 }
 
 /** A refused submission shows the form again, with what was typed. */
-export async function handleFormPost(request: Request, response: Response, { submit, sendForm }: FormHandlers): Promise<void> {
+export async function handleFormPost(
+  request: Request,
+  response: Response,
+  { submit, sendForm }: FormHandlers,
+): Promise<void> {
   const values = valuesSchema.parse({ ...request.body });
   try {
     response.redirect(303, await submit(values));
