@@ -3,6 +3,7 @@ import type { Contact } from '@worksprig/core/contacts';
 import type { Workspace } from '@worksprig/core/workspaces';
 import type { AuthClient } from '../../src/api/clients';
 import type { Fixtures } from './fixtureClient';
+import { TEAM_FIXTURES } from './teamFixtures';
 
 const createdAt = '2027-01-04T09:00:00.000Z';
 
@@ -57,6 +58,7 @@ export const FIXTURES: Fixtures = {
     role: 'owner',
     canApproveAgent: true,
   }),
+  ...TEAM_FIXTURES,
   credits_get: { balance: FIXTURE_WORKSPACE.creditBalance },
   contacts_list: buildFixturePage(FIXTURE_CONTACT),
   contacts_get: FIXTURE_CONTACT,

@@ -3,10 +3,11 @@ import { View } from 'react-native';
 import { useRecoilValue } from 'recoil';
 import { ErrorState, Spinner } from '../components/ui';
 import { DataScopeProvider } from '../context/DataScopeProvider';
+import { SwitchWorkspaceContext } from '../context/SwitchWorkspaceContext';
 import { useAccountRefresh } from '../hooks/accounts/useAccountRefresh';
 import { useStoredSession } from '../hooks/accounts/useStoredSession';
 import { workspaceState, type Session } from '../store/session';
-import { usePendingUrl } from './usePendingUrl';
+import { useWorkspaceEntry } from './useWorkspaceEntry';
 import { WorkspaceNavigator } from './WorkspaceNavigator';
 
 const SignInScreen = lazy(async () => ({
@@ -46,11 +47,10 @@ function WorkspaceGate({
 export function SessionGate() {
   const { session, isRestored } = useStoredSession();
   const workspaceId = useRecoilValue(workspaceState)?.id;
-  const { pendingUrl, clearPendingUrl } = usePendingUrl(
-    workspaceId !== undefined,
-  );
+  const { isResolved, pendingUrl, pendingPath, switchWorkspace, finishEntry } =
+    useWorkspaceEntry(workspaceId);
 
-  if (!isRestored || pendingUrl === undefined) {
+  if (!isRestored || !isResolved) {
     return <LaunchView />;
   }
   return (
@@ -61,15 +61,18 @@ export function SessionGate() {
           userId={session.user.id}
           workspaceId={workspaceId}
         >
-          <WorkspaceGate session={session}>
-            <WorkspaceNavigator
-              initialUrl={pendingUrl}
-              onReady={clearPendingUrl}
-            />
-          </WorkspaceGate>
+          <SwitchWorkspaceContext value={switchWorkspace}>
+            <WorkspaceGate session={session}>
+              <WorkspaceNavigator
+                initialUrl={pendingUrl}
+                initialPath={pendingPath}
+                onReady={finishEntry}
+              />
+            </WorkspaceGate>
+          </SwitchWorkspaceContext>
         </DataScopeProvider>
       ) : (
-        <SignInScreen />
+        <SignInScreen linkUrl={pendingUrl} />
       )}
     </Suspense>
   );

@@ -60,11 +60,14 @@ function formatDocumentTitle(
 interface WorkspaceNavigatorProps {
   /** A link that arrived before the navigator could open it. */
   initialUrl: string | null;
+  /** An app route to start on. Unlike `initialUrl`, it also overrides a browser's address. */
+  initialPath?: string;
   onReady(): void;
 }
 
 export function WorkspaceNavigator({
   initialUrl,
+  initialPath,
   onReady,
 }: WorkspaceNavigatorProps) {
   const { api } = useServices();
@@ -72,6 +75,11 @@ export function WorkspaceNavigator({
   const isWide = useIsWide();
   const navigationRef = useNavigationContainerRef();
   const [linking] = useState(() => createLinking(api.serverUrl, initialUrl));
+  const [initialState] = useState(() =>
+    initialPath
+      ? linking.getStateFromPath?.(initialPath, linking.config)
+      : undefined,
+  );
   const [activeDestination, setActiveDestination] = useState<DestinationName>();
   const theme = useMemo(
     () => ({
@@ -89,6 +97,7 @@ export function WorkspaceNavigator({
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      initialState={initialState}
       theme={theme}
       documentTitle={{ formatter: formatDocumentTitle }}
       onStateChange={updateDestination}

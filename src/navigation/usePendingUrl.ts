@@ -1,11 +1,14 @@
-import { useEffect, useState } from 'react';
+import { WORKSPACE_PARAMETER } from '@worksprig/core/workspaces';
+import { useCallback, useEffect, useState } from 'react';
 import { Linking } from 'react-native';
+import { readQueryParameter } from '../utils/readQueryParameter';
 
 /**
- * Holds the link that launched the app, or that arrived during sign-in, until the navigator
- * opens it. `pendingUrl` is undefined while it is being read, and null when there is none.
+ * Holds a link until a navigator can open it: one that launched the app, arrived during
+ * sign-in, or names a workspace other than `workspaceId`. `pendingUrl` is undefined while it
+ * is being read, and null when there is none.
  */
-export function usePendingUrl(isNavigatorMounted: boolean) {
+export function usePendingUrl(workspaceId: string | undefined) {
   const [pendingUrl, setPendingUrl] = useState<string | null>();
 
   useEffect(() => {
@@ -16,13 +19,16 @@ export function usePendingUrl(isNavigatorMounted: boolean) {
   }, []);
 
   useEffect(() => {
-    if (!isNavigatorMounted) {
-      const subscription = Linking.addEventListener('url', event =>
-        setPendingUrl(event.url),
-      );
-      return () => subscription.remove();
-    }
-  }, [isNavigatorMounted]);
+    const subscription = Linking.addEventListener('url', ({ url }) => {
+      const linkedId =
+        readQueryParameter(url, WORKSPACE_PARAMETER) ?? workspaceId;
+      if (!workspaceId || linkedId !== workspaceId) {
+        setPendingUrl(url);
+      }
+    });
+    return () => subscription.remove();
+  }, [workspaceId]);
 
-  return { pendingUrl, clearPendingUrl: () => setPendingUrl(null) };
+  const clearPendingUrl = useCallback(() => setPendingUrl(null), []);
+  return { pendingUrl, clearPendingUrl };
 }

@@ -51,3 +51,8 @@ export const PLAN_LABELS: Record<Plan, string> = {
   pro: 'Pro',
   team: 'Team',
 };
+
+export const ROLE_LABELS: Record<Role, string> = {
+  owner: 'Owner',
+  member: 'Member',
+};

@@ -1,9 +1,9 @@
-import { signInCodeSchema } from '@worksprig/core/accounts';
-import { getErrorMessage } from '@worksprig/core/client';
+import { codeCredentialsSchema } from '@worksprig/core/accounts';
+import { getErrorMessage, hasErrorCode } from '@worksprig/core/client';
 import { FormikProvider } from 'formik';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { useSetRecoilState } from 'recoil';
-import * as z from 'zod';
 import { useServices } from '../../context/ServicesContext';
 import { useForm } from '../../hooks/useForm';
 import { sessionState } from '../../store/session';
@@ -11,18 +11,45 @@ import { getDeviceTimeZone } from '../../utils/dates';
 import { Button, showToast, SubmitButton, TextField } from '../ui';
 import { AuthPage } from './AuthPage';
 
-const codeFormSchema = z.object({ code: signInCodeSchema });
+const codeFormSchema = codeCredentialsSchema.pick({
+  code: true,
+  referralCode: true,
+});
 
-export function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
+interface CodeStepProps {
+  email: string;
+  initialReferralCode?: string;
+  onBack(): void;
+}
+
+export function CodeStep({
+  email,
+  initialReferralCode = '',
+  onBack,
+}: CodeStepProps) {
   const { auth } = useServices();
   const setSession = useSetRecoilState(sessionState);
+  const [hasReferralField, setHasReferralField] = useState(
+    initialReferralCode !== '',
+  );
   const form = useForm({
     schema: codeFormSchema,
-    initialValues: { code: '' },
-    async onSubmit({ code }) {
-      setSession({
-        user: await auth.signIn({ email, code, timeZone: getDeviceTimeZone() }),
-      });
+    initialValues: { code: '', referralCode: initialReferralCode },
+    async onSubmit(values) {
+      try {
+        setSession({
+          user: await auth.signIn({
+            ...values,
+            email,
+            timeZone: getDeviceTimeZone(),
+          }),
+        });
+      } catch (error) {
+        if (hasErrorCode(error, 'invitation_required')) {
+          setHasReferralField(true);
+        }
+        throw error;
+      }
     },
   });
 
@@ -48,6 +75,23 @@ export function CodeStep({ email, onBack }: { email: string; onBack(): void }) {
           enterKeyHint="go"
           onSubmitEditing={form.submitForm}
         />
+        {hasReferralField ? (
+          <TextField
+            name="referralCode"
+            label="Referral code"
+            kind="code"
+            autoCapitalize="characters"
+            hint="Only for a new account."
+            onSubmitEditing={form.submitForm}
+          />
+        ) : (
+          <Button
+            label="I have a referral code"
+            variant="link"
+            className="-my-2 self-start"
+            onPress={() => setHasReferralField(true)}
+          />
+        )}
         <SubmitButton submitLabel="Sign in" />
       </FormikProvider>
       <View className="flex-row flex-wrap justify-between">

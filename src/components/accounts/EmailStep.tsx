@@ -4,12 +4,19 @@ import { useServices } from '../../context/ServicesContext';
 import { useForm } from '../../hooks/useForm';
 import { SubmitButton, TextField } from '../ui';
 import { AuthPage } from './AuthPage';
+import { PasskeySignInButton } from './PasskeySignInButton';
 
-export function EmailStep({ onCodeSent }: { onCodeSent(email: string): void }) {
+export function EmailStep({
+  initialEmail = '',
+  onCodeSent,
+}: {
+  initialEmail?: string;
+  onCodeSent(email: string): void;
+}) {
   const { auth } = useServices();
   const form = useForm({
     schema: requestSignInCode.input,
-    initialValues: { email: '' },
+    initialValues: { email: initialEmail },
     async onSubmit({ email }) {
       await auth.requestCode(email);
       onCodeSent(email);
@@ -33,6 +40,7 @@ export function EmailStep({ onCodeSent }: { onCodeSent(email: string): void }) {
         />
         <SubmitButton submitLabel="Email me a code" />
       </FormikProvider>
+      <PasskeySignInButton />
     </AuthPage>
   );
 }

@@ -4,6 +4,11 @@ import { useOperationQuery } from '../../hooks/useOperationQuery';
 import { getDeviceTimeZone } from '../../utils/dates';
 import { SelectField, type FieldProps } from '../ui';
 
+/** `America/New_York` becomes "New York, America". */
+export function formatTimeZone(zoneId: string): string {
+  return zoneId.replace(/_/g, ' ').split('/').reverse().join(', ');
+}
+
 /** A searchable list of IANA zones. The chosen zone and the device's come first. */
 export function TimeZoneField({
   name = 'timeZone',
@@ -26,7 +31,7 @@ export function TimeZoneField({
   ]);
   const options = [...zoneIds].map(id => ({
     value: id,
-    label: id.replace(/_/g, ' ').split('/').reverse().join(', '),
+    label: formatTimeZone(id),
     description: namesById.get(id),
   }));
   return (

@@ -1,58 +1,30 @@
-import { updateProfile } from '@worksprig/core/accounts';
-import { createWorkspace } from '@worksprig/core/workspaces';
-import { FormikProvider } from 'formik';
-import * as z from 'zod';
-import { AuthPage } from '../../components/accounts/AuthPage';
-import { Button, SubmitButton, TextField } from '../../components/ui';
-import { useDataScope } from '../../context/DataScopeProvider';
-import { useUser } from '../../hooks/accounts/useSession';
-import { useSignOut } from '../../hooks/accounts/useSignOut';
-import { useForm } from '../../hooks/useForm';
+import { listReceivedInvitations } from '@worksprig/core/workspaces';
+import { View } from 'react-native';
+import { CreateWorkspaceStep } from '../../components/accounts/CreateWorkspaceStep';
+import { JoinStep } from '../../components/accounts/JoinStep';
+import { ErrorState, Spinner } from '../../components/ui';
+import { useOperationQuery } from '../../hooks/useOperationQuery';
 
-const welcomeFormSchema = z.object({
-  userName: updateProfile.input.shape.name.unwrap(),
-  name: createWorkspace.input.shape.name,
-});
-
+/** For a user with no workspace: join one by invitation, or else create one. */
 export function WelcomeScreen() {
-  const user = useUser();
-  const signOut = useSignOut();
-  const { call, refreshQueries } = useDataScope();
-  const form = useForm({
-    schema: welcomeFormSchema,
-    initialValues: { userName: user.name, name: '' },
-    async onSubmit({ userName, name }) {
-      await call(updateProfile, { name: userName });
-      await call(createWorkspace, { name, timeZone: user.timeZone });
-      await refreshQueries();
-    },
-  });
-
-  return (
-    <AuthPage
-      title="Name your workspace"
-      message="It holds your contacts, campaigns, calendar and everything else."
-    >
-      <FormikProvider value={form}>
-        <TextField
-          name="userName"
-          label="Your name"
-          kind="name"
-          autoComplete="name"
-        />
-        <TextField
-          name="name"
-          label="Workspace name"
-          kind="name"
-          hint="Usually the name of your business."
-          onSubmitEditing={form.submitForm}
-        />
-        <SubmitButton
-          submitLabel="Create workspace"
-          operation={createWorkspace}
-        />
-      </FormikProvider>
-      <Button label="Sign out" variant="link" onPress={signOut} />
-    </AuthPage>
+  const { data, error, refetch } = useOperationQuery(
+    listReceivedInvitations,
+    { limit: 1 },
+    { isCached: false },
+  );
+  if (!data) {
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <View className="flex-1 items-center justify-center">
+        <Spinner />
+      </View>
+    );
+  }
+  const [invitation] = data.items;
+  return invitation ? (
+    <JoinStep key={invitation.id} invitation={invitation} />
+  ) : (
+    <CreateWorkspaceStep />
   );
 }

@@ -4,6 +4,7 @@ import dayjs from 'dayjs';
 import { DueFollowUpsFigure } from '../../components/contacts/followUps/DueFollowUpsFigure';
 import { ModuleTiles } from '../../components/home/ModuleTiles';
 import { SyncStatus } from '../../components/sync/SyncStatus';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { FigureCard, Grid, Page, QueryView } from '../../components/ui';
 import { useUser, useWorkspace } from '../../hooks/accounts/useSession';
 import { useOperationQuery } from '../../hooks/useOperationQuery';
@@ -25,6 +26,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
     <Page
       title={formatGreeting(user.name)}
       subtitle={joinDetails(workspace.name, dayjs().format('ddd D MMMM'))}
+      actions={<NotificationBell />}
     >
       <QueryView query={credits}>
         {({ balance }) => (

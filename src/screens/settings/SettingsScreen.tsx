@@ -1,5 +1,8 @@
-import { formatCount, joinDetails } from '@worksprig/core/common';
-import { PLAN_LABELS } from '@worksprig/core/workspaces';
+import { formatCount, joinDetails, LIMITS } from '@worksprig/core/common';
+import {
+  listReceivedInvitations,
+  PLAN_LABELS,
+} from '@worksprig/core/workspaces';
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import { ThemeCard } from '../../components/settings/ThemeCard';
 import { TwoColumns } from '../../components/settings/TwoColumns';
@@ -7,6 +10,7 @@ import { Button, Card, Page, Row, RowGroup } from '../../components/ui';
 import { useWorkspace } from '../../hooks/accounts/useSession';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
 import { useEditQueueState } from '../../hooks/useEditQueue';
+import { useOperationQuery } from '../../hooks/useOperationQuery';
 import type { ScreenProps } from '../../navigation/routeParams';
 import type { IconName } from '../../theme/iconNames';
 
@@ -23,10 +27,25 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const workspace = useWorkspace();
   const signOut = useSignOut();
   const pendingCount = useEditQueueState().pendingEdits.length;
+  const invitationCount =
+    useOperationQuery(listReceivedInvitations, { limit: LIMITS.pageSize }).data
+      ?.items.length ?? 0;
 
   const workspaceCard = (
     <Card overline="Workspace" className="pb-2">
       <RowGroup>
+        <SettingsRow
+          icon="domain"
+          title="Workspace details"
+          subtitle="Name, time zone and addresses"
+          onPress={() => navigation.navigate('WorkspaceDetails')}
+        />
+        <SettingsRow
+          icon="account-multiple-outline"
+          title="Members and roles"
+          subtitle="Who works here, and what they may do"
+          onPress={() => navigation.navigate('Members')}
+        />
         <SettingsRow
           icon="circle-multiple-outline"
           title="Credits store"
@@ -36,12 +55,40 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           )}
           onPress={() => navigation.navigate('Credits')}
         />
+        <SettingsRow
+          icon="key-outline"
+          title="API keys"
+          subtitle="Connect other tools"
+          onPress={() => navigation.navigate('ApiKeys')}
+        />
+        <SettingsRow
+          icon="swap-horizontal"
+          title="Switch workspace"
+          subtitle={
+            invitationCount > 0
+              ? `${formatCount(invitationCount, 'invitation')} waiting`
+              : 'Open, join or create another'
+          }
+          onPress={() => navigation.navigate('Workspaces')}
+        />
       </RowGroup>
     </Card>
   );
   const accountCard = (
     <Card overline="Account" className="pb-2">
       <RowGroup>
+        <SettingsRow
+          icon="bell-outline"
+          title="Notifications"
+          subtitle="By email and on your devices"
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+        <SettingsRow
+          icon="fingerprint"
+          title="Passkeys and devices"
+          subtitle="How and where you sign in"
+          onPress={() => navigation.navigate('Security')}
+        />
         <SettingsRow
           icon="cloud-sync-outline"
           title="Pending changes"

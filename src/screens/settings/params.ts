@@ -1,7 +1,13 @@
 export type SettingsParams = {
   Settings: undefined;
+  Workspaces: { invitee?: string } | undefined;
+  WorkspaceDetails: undefined;
+  Members: undefined;
   Credits: undefined;
   Ledger: undefined;
-  Referrals: undefined;
+  ApiKeys: undefined;
+  Security: undefined;
+  NotificationSettings: undefined;
   Notifications: undefined;
+  Referrals: undefined;
 };

@@ -1,0 +1,71 @@
+import { formatNumber } from '@worksprig/core/common';
+import { listReferrals } from '@worksprig/core/referrals';
+import { ReferralCodeCard } from '../../components/referrals/ReferralCodeCard';
+import { ReferralRow } from '../../components/referrals/ReferralRow';
+import { TwoColumns } from '../../components/settings/TwoColumns';
+import {
+  EmptyState,
+  FigureCard,
+  Grid,
+  Page,
+  PagedList,
+} from '../../components/ui';
+import { useIsWide } from '../../hooks/useIsWide';
+import {
+  useOperationQuery,
+  usePagedQuery,
+} from '../../hooks/useOperationQuery';
+
+function ReferralSummary() {
+  const isWide = useIsWide();
+  // The list below shows the loading and error states of the same operation.
+  const { data: summary } = useOperationQuery(listReferrals, { limit: 1 });
+  if (!summary) {
+    return null;
+  }
+  return (
+    <TwoColumns
+      first={<ReferralCodeCard code={summary.code} url={summary.url} />}
+      second={
+        <Grid columnCount={isWide ? 1 : 2}>
+          <FigureCard
+            label="Sign-ups"
+            value={formatNumber(summary.signUpCount)}
+            icon="account-plus-outline"
+            status="info"
+          />
+          <FigureCard
+            label="Credits earned"
+            value={formatNumber(summary.creditsEarned)}
+            icon="gift-outline"
+            status="success"
+          />
+        </Grid>
+      }
+    />
+  );
+}
+
+export function ReferralsScreen() {
+  const referrals = usePagedQuery(listReferrals, {});
+  return (
+    <Page
+      title="Referrals"
+      subtitle="Share Worksprig and earn credits"
+      layout="fill"
+    >
+      <PagedList
+        query={referrals}
+        header={<ReferralSummary />}
+        renderRow={referral => <ReferralRow referral={referral} />}
+        empty={
+          <EmptyState
+            icon="gift-outline"
+            title="No sign-ups yet"
+            message="Share your link with another business. They’ll appear here when they join."
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,7 @@
+import { formatDateTime } from './dates';
+
+export function formatLastUse(lastUsedAt: string | null): string {
+  return lastUsedAt
+    ? `Last used: ${formatDateTime(lastUsedAt)}`
+    : 'Not used yet';
+}
