@@ -234,6 +234,30 @@ CREATE TABLE "used_receipts" (
 	"transaction_hash" text PRIMARY KEY NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "designs" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"title" text NOT NULL,
+	"search_text" text NOT NULL,
+	"kind" text NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"slides" jsonb NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "designs_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "saved_colors" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"color" text NOT NULL,
+	CONSTRAINT "saved_colors_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
+	CONSTRAINT "saved_colors_color" UNIQUE("workspace_id","color")
+);
+--> statement-breakpoint
 CREATE TABLE "file_chunks" (
 	"workspace_id" uuid NOT NULL,
 	"file_id" uuid NOT NULL,
@@ -470,6 +494,8 @@ ALTER TABLE "segments" ADD CONSTRAINT "segments_workspace_id_workspaces_id_fk" F
 ALTER TABLE "credit_holds" ADD CONSTRAINT "credit_holds_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "designs" ADD CONSTRAINT "designs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_colors" ADD CONSTRAINT "saved_colors_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_chunks" ADD CONSTRAINT "file_chunks_file" FOREIGN KEY ("workspace_id","file_id") REFERENCES "public"."files"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "file_references" ADD CONSTRAINT "file_references_file" FOREIGN KEY ("workspace_id","file_id") REFERENCES "public"."files"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "files" ADD CONSTRAINT "files_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -513,6 +539,7 @@ CREATE INDEX "follow_ups_by_contact" ON "follow_ups" USING btree ("workspace_id"
 CREATE INDEX "follow_ups_by_assignee" ON "follow_ups" USING btree ("assignee_id");--> statement-breakpoint
 CREATE INDEX "follow_ups_by_due_time" ON "follow_ups" USING btree ("workspace_id","done","due_at","id");--> statement-breakpoint
 CREATE INDEX "ledger_entries_newest" ON "ledger_entries" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "designs_by_update" ON "designs" USING btree ("workspace_id","updated_at","id");--> statement-breakpoint
 CREATE INDEX "file_references_by_file" ON "file_references" USING btree ("workspace_id","file_id");--> statement-breakpoint
 CREATE INDEX "coach_messages_newest" ON "coach_messages" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "focus_sessions_newest" ON "focus_sessions" USING btree ("user_id","started_at","id");--> statement-breakpoint

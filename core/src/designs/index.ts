@@ -1,3 +1,18 @@
+export * from './designSchemas';
+export * from './editorState';
 export * from './fonts';
-
-export const QUEUEABLE_DESIGN_OPERATIONS = [];
+export * from './geometry';
+export * from './handles';
+export * from './imageCrop';
+export * from './layerSchemas';
+export * from './newLayers';
+export * from './operations';
+export * from './scene';
+export * from './slides';
+export * from './snapping';
+export * from './templates/catalog';
+export * from './templates/schemas';
+export * from './textMeasurement';
+export * from './textWrapping';
+export * from './transforms';
+export * from './viewport';

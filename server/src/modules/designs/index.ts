@@ -1,1 +1,3 @@
 export { designsModule } from './module';
+export { getDesign, listDesigns } from './readDesigns';
+export { designs, savedColors } from './tables';

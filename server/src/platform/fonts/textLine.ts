@@ -1,8 +1,6 @@
-import type { FontName } from '@worksprig/core/designs';
+import { ALIGNMENT_FRACTIONS, type FontName } from '@worksprig/core/designs';
 import type PDFDocument from 'pdfkit';
 import { splitIntoFontRuns } from './fontRuns';
-
-const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
 export interface LineStyle {
   fontSize: number;

@@ -1,0 +1,75 @@
+import { MAX_TITLE_LENGTH } from './designSchemas';
+import type { ImageLayer, Slide } from './layerSchemas';
+
+interface Identified {
+  id: string;
+}
+
+export function getUnusedId(items: readonly Identified[]): string {
+  const usedIds = new Set(items.map(item => item.id));
+  let candidate = items.length + 1;
+  while (usedIds.has(String(candidate))) {
+    candidate++;
+  }
+  return String(candidate);
+}
+
+function assignUniqueIds<Item extends Identified>(items: Item[]): Item[] {
+  const reservedIds = new Set(items.map(item => item.id));
+  const seenIds = new Set(['']);
+  let counter = 0;
+  return items.map(item => {
+    if (!seenIds.has(item.id)) {
+      seenIds.add(item.id);
+      return item;
+    }
+    do {
+      counter++;
+    } while (reservedIds.has(String(counter)));
+    return { ...item, id: String(counter) };
+  });
+}
+
+/** Replaces the empty or repeated ids of slides and their layers. */
+export function assignSlideIds(slides: Slide[]): Slide[] {
+  return assignUniqueIds(slides).map(slide => ({
+    ...slide,
+    layers: assignUniqueIds(slide.layers),
+  }));
+}
+
+export function replaceById<Item extends Identified>(
+  items: Item[],
+  replacement: Item,
+): Item[] {
+  return items.map(item => (item.id === replacement.id ? replacement : item));
+}
+
+export function insertItem<Item>(
+  items: Item[],
+  index: number,
+  item: Item,
+): Item[] {
+  return [...items.slice(0, index), item, ...items.slice(index)];
+}
+
+export function createBlankSlide(): Slide {
+  return { id: '1', background: '#FFFFFF', layers: [] };
+}
+
+export function listImageLayers(slides: Slide[]): ImageLayer[] {
+  return slides.flatMap(slide =>
+    slide.layers.filter(layer => layer.type === 'image'),
+  );
+}
+
+/** Appends `note` in brackets, shortening `title` where the result would be too long. */
+export function buildCopyTitle(title: string, note: string): string {
+  const suffix = ` (${note})`;
+  // The cut must not leave half of a surrogate pair.
+  return (
+    title
+      .slice(0, MAX_TITLE_LENGTH - suffix.length)
+      .replace(/[\uD800-\uDBFF]$/, '') + suffix
+  );
+}
