@@ -20,6 +20,8 @@ export function createDevServices(settings: Settings): Services {
       serializers: { error: pino.stdSerializers.err },
     }),
     receiptVerifier: devReceiptVerifier,
+    // The development sender's domain has no DNS records, so nothing is looked up.
+    dnsResolver: { resolveTxt: async () => [] },
     startingCredits: 500,
   };
 }

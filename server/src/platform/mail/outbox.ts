@@ -59,16 +59,35 @@ export const sendEmailJob = defineJob({
   },
 });
 
+/** Queues a message that is already rendered inside `EmailLayout`. */
+export async function enqueueMessage(
+  context: Context,
+  message: SendMailOptions,
+  isUrgent = false,
+): Promise<void> {
+  const { MAIL_FROM, APP_SECRET } = context.settings;
+  // Messages carry sign-in codes and one-time links, so the queue holds only ciphertext.
+  const encryptedMessage = encryptToken(APP_SECRET, TOKEN_PURPOSE, {
+    // A fixed id lets the recipient's mailbox merge a duplicate caused by a retry.
+    messageId: `<${randomUUID()}@${MAIL_FROM.address.split('@')[1]}>`,
+    ...message,
+  });
+  await enqueueJob(
+    context,
+    sendEmailJob,
+    { encryptedMessage },
+    { priority: isUrgent ? -1 : 0 },
+  );
+}
+
 export async function enqueueEmail(
   context: Context,
   email: Email,
   footer: EmailFooter,
   replyTo?: string,
 ): Promise<void> {
-  const { MAIL_FROM, APP_SECRET } = context.settings;
+  const { MAIL_FROM } = context.settings;
   const message: SendMailOptions = {
-    // A fixed id lets the recipient's mailbox merge a duplicate caused by a retry.
-    messageId: `<${randomUUID()}@${MAIL_FROM.address.split('@')[1]}>`,
     from: { name: footer.senderName, address: MAIL_FROM.address },
     to: email.to,
     replyTo,
@@ -85,14 +104,7 @@ export async function enqueueEmail(
     })),
     ...renderEmail(email.content, footer),
   };
-  // Messages carry sign-in codes and one-time links, so the queue holds only ciphertext.
-  const encryptedMessage = encryptToken(APP_SECRET, TOKEN_PURPOSE, message);
-  await enqueueJob(
-    context,
-    sendEmailJob,
-    { encryptedMessage },
-    { priority: email.isUrgent ? -1 : 0 },
-  );
+  await enqueueMessage(context, message, email.isUrgent);
 }
 
 /** Mail from the server itself to a user: sign-in codes and staff notices. */

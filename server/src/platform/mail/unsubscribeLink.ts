@@ -8,7 +8,9 @@ const unsubscribeTargetSchema = z.object({
   email: z.string(),
   /** Absent on mail to a user, where the link turns off optional notices. */
   workspaceId: z.string().optional(),
+  /** Both are set on campaign mail, whose report counts the unsubscribe. */
   campaignId: z.string().optional(),
+  recipientId: z.string().optional(),
 });
 
 export type UnsubscribeTarget = z.infer<typeof unsubscribeTargetSchema>;
