@@ -146,6 +146,93 @@ CREATE TABLE "events" (
 	CONSTRAINT "events_end_after_start" CHECK ("events"."end" > "events"."start")
 );
 --> statement-breakpoint
+CREATE TABLE "campaign_clicks" (
+	"workspace_id" uuid NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"recipient_id" uuid NOT NULL,
+	"link_index" integer NOT NULL,
+	"clicked_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "campaign_clicks_key" PRIMARY KEY("workspace_id","campaign_id","recipient_id","link_index")
+);
+--> statement-breakpoint
+CREATE TABLE "campaign_hourly_opens" (
+	"workspace_id" uuid NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"hour_index" integer NOT NULL,
+	"opened_count" integer NOT NULL,
+	CONSTRAINT "campaign_hourly_opens_key" PRIMARY KEY("workspace_id","campaign_id","hour_index")
+);
+--> statement-breakpoint
+CREATE TABLE "campaign_links" (
+	"workspace_id" uuid NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"link_index" integer NOT NULL,
+	"url" text NOT NULL,
+	"label" text NOT NULL,
+	"clicked_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "campaign_links_key" PRIMARY KEY("workspace_id","campaign_id","link_index")
+);
+--> statement-breakpoint
+CREATE TABLE "campaign_recipients" (
+	"workspace_id" uuid NOT NULL,
+	"campaign_id" uuid NOT NULL,
+	"id" uuid DEFAULT gen_random_uuid() NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"email" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"deferral_count" integer DEFAULT 0 NOT NULL,
+	"retry_at" timestamp (3) with time zone,
+	"sent_at" timestamp (3) with time zone,
+	"opened_at" timestamp (3) with time zone,
+	"clicked_at" timestamp (3) with time zone,
+	"bounced_at" timestamp (3) with time zone,
+	"unsubscribed_at" timestamp (3) with time zone,
+	"last_fetch_at" timestamp (3) with time zone,
+	"last_fetch_link_index" integer,
+	"scanned_at" timestamp (3) with time zone,
+	CONSTRAINT "campaign_recipients_key" PRIMARY KEY("workspace_id","campaign_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "campaigns" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"subject" text DEFAULT '' NOT NULL,
+	"preview_text" text DEFAULT '' NOT NULL,
+	"sender_name" text NOT NULL,
+	"body_blocks" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"segment_id" uuid,
+	"sends_to_everyone" boolean DEFAULT false NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"notice" text,
+	"sent_by_id" uuid,
+	"sent_audience_name" text,
+	"scheduled_at" timestamp (3) with time zone,
+	"started_at" timestamp (3) with time zone,
+	"stopped_at" timestamp (3) with time zone,
+	"finished_at" timestamp (3) with time zone,
+	"run_id" uuid,
+	"tracking_key" text NOT NULL,
+	"credits_used" integer DEFAULT 0 NOT NULL,
+	"recipient_count" integer DEFAULT 0 NOT NULL,
+	"sent_count" integer DEFAULT 0 NOT NULL,
+	"uncertain_count" integer DEFAULT 0 NOT NULL,
+	"refused_count" integer DEFAULT 0 NOT NULL,
+	"opened_count" integer DEFAULT 0 NOT NULL,
+	"clicked_count" integer DEFAULT 0 NOT NULL,
+	"bounced_count" integer DEFAULT 0 NOT NULL,
+	"unsubscribed_count" integer DEFAULT 0 NOT NULL,
+	CONSTRAINT "campaigns_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
+	CONSTRAINT "campaigns_tracking_key" UNIQUE("tracking_key")
+);
+--> statement-breakpoint
+CREATE TABLE "send_rate_reservations" (
+	"id" integer PRIMARY KEY NOT NULL,
+	"reserved_until" timestamp with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "address_records" (
 	"workspace_id" uuid NOT NULL,
 	"address_hash" "bytea" NOT NULL,
@@ -483,6 +570,13 @@ ALTER TABLE "event_members" ADD CONSTRAINT "event_members_user_id_users_id_fk" F
 ALTER TABLE "event_members" ADD CONSTRAINT "event_members_event" FOREIGN KEY ("workspace_id","event_id") REFERENCES "public"."events"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "events" ADD CONSTRAINT "events_organizer_id_users_id_fk" FOREIGN KEY ("organizer_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_clicks" ADD CONSTRAINT "campaign_clicks_recipient" FOREIGN KEY ("workspace_id","campaign_id","recipient_id") REFERENCES "public"."campaign_recipients"("workspace_id","campaign_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_hourly_opens" ADD CONSTRAINT "campaign_hourly_opens_campaign" FOREIGN KEY ("workspace_id","campaign_id") REFERENCES "public"."campaigns"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_links" ADD CONSTRAINT "campaign_links_campaign" FOREIGN KEY ("workspace_id","campaign_id") REFERENCES "public"."campaigns"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_recipients" ADD CONSTRAINT "campaign_recipients_campaign" FOREIGN KEY ("workspace_id","campaign_id") REFERENCES "public"."campaigns"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaign_recipients" ADD CONSTRAINT "campaign_recipients_contact" FOREIGN KEY ("workspace_id","contact_id") REFERENCES "public"."contacts"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_sent_by_id_users_id_fk" FOREIGN KEY ("sent_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "address_records" ADD CONSTRAINT "address_records_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_events" ADD CONSTRAINT "consent_events_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_events" ADD CONSTRAINT "consent_events_contact" FOREIGN KEY ("workspace_id","contact_id") REFERENCES "public"."contacts"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -531,6 +625,12 @@ CREATE INDEX "events_start" ON "events" USING btree ("workspace_id","start","id"
 CREATE INDEX "events_end" ON "events" USING btree ("workspace_id","end");--> statement-breakpoint
 CREATE INDEX "events_series" ON "events" USING btree ("workspace_id") WHERE "events"."repeat" is not null;--> statement-breakpoint
 CREATE INDEX "events_organizer" ON "events" USING btree ("organizer_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "campaign_recipients_once" ON "campaign_recipients" USING btree ("contact_id","workspace_id","campaign_id");--> statement-breakpoint
+CREATE INDEX "campaign_recipients_opened" ON "campaign_recipients" USING btree ("workspace_id","campaign_id","opened_at","contact_id") WHERE "campaign_recipients"."opened_at" is not null;--> statement-breakpoint
+CREATE INDEX "campaign_recipients_clicked" ON "campaign_recipients" USING btree ("workspace_id","campaign_id","clicked_at","contact_id") WHERE "campaign_recipients"."clicked_at" is not null;--> statement-breakpoint
+CREATE INDEX "campaign_recipients_bounced" ON "campaign_recipients" USING btree ("workspace_id","campaign_id","bounced_at","contact_id") WHERE "campaign_recipients"."bounced_at" is not null;--> statement-breakpoint
+CREATE INDEX "campaign_recipients_unsubscribed" ON "campaign_recipients" USING btree ("workspace_id","campaign_id","unsubscribed_at","contact_id") WHERE "campaign_recipients"."unsubscribed_at" is not null;--> statement-breakpoint
+CREATE INDEX "campaigns_newest" ON "campaigns" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "contacts_unique_email" ON "contacts" USING btree ("workspace_id","email");--> statement-breakpoint
 CREATE INDEX "contacts_newest" ON "contacts" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "contacts_tags" ON "contacts" USING gin ("tags");--> statement-breakpoint

@@ -3,10 +3,12 @@ import { PLANS } from '@worksprig/core/workspaces';
 import { eq } from 'drizzle-orm';
 import * as z from 'zod';
 import { createSignUpInvitation, users } from '../modules/accounts';
+import { checkDeliverability } from '../modules/campaigns';
 import { getBalance, grantCredits } from '../modules/credits';
 import { createWorkspaceContext, workspaces } from '../modules/workspaces';
 import type { Context } from '../platform/context';
 import { parseInput } from '../platform/http/input';
+import { StartupError } from '../platform/startup';
 
 interface AdminCommand {
   name: string;
@@ -98,4 +100,18 @@ export const ADMIN_COMMANDS: AdminCommand[] = [
       return `${workspace.name} is now on the ${PLAN} plan.`;
     },
   ),
+
+  defineCommand('doctor', {}, async context => {
+    const { checks } = await checkDeliverability(context);
+    const report = checks
+      .flatMap(({ title, status, detail, record }) => [
+        `${status.toUpperCase()}\t${title}: ${detail}`,
+        ...(record ? [`\t${record.name} TXT ${record.value}`] : []),
+      ])
+      .join('\n');
+    if (checks.some(check => check.status === 'failed')) {
+      throw new StartupError(report);
+    }
+    return report;
+  }),
 ];

@@ -1,4 +1,5 @@
 import { findUserByEmail } from '../modules/accounts';
+import { recordFirstEvent } from '../modules/campaigns';
 import { unsubscribeAddress } from '../modules/contacts';
 import { disableEmailNotifications } from '../modules/notifications';
 import { createWorkspaceContext } from '../modules/workspaces';
@@ -33,14 +34,18 @@ async function resolveToken(context: Context, token: string) {
 
 async function unsubscribeTarget(
   context: Context,
-  { email, workspaceId }: UnsubscribeTarget,
+  { email, workspaceId, campaignId, recipientId }: UnsubscribeTarget,
 ): Promise<void> {
   if (workspaceId) {
-    await unsubscribeAddress(
-      await createWorkspaceContext(context, workspaceId),
-      email,
-      'Unsubscribe link',
-    );
+    const workspaceContext = await createWorkspaceContext(context, workspaceId);
+    await unsubscribeAddress(workspaceContext, email, 'Unsubscribe link');
+    if (campaignId && recipientId) {
+      await recordFirstEvent(
+        workspaceContext,
+        { campaignId, recipientId },
+        'unsubscribed',
+      );
+    }
     return;
   }
   const user = await findUserByEmail(context, email);

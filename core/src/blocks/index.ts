@@ -1,0 +1,3 @@
+export * from './richText';
+export * from './schemas';
+export * from './textEditing';
