@@ -1,1 +1,3 @@
+export { listContactImports } from './importRecords';
 export { contactImportsModule } from './module';
+export { contactImports, skippedImportRows } from './tables';

@@ -1,0 +1,4 @@
+export * from './encodings';
+export * from './mapping';
+export * from './operations';
+export * from './schemas';
