@@ -233,6 +233,42 @@ CREATE TABLE "send_rate_reservations" (
 	"reserved_until" timestamp with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "contact_imports" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"file_id" uuid,
+	"file_name" text NOT NULL,
+	"encoding" text NOT NULL,
+	"layout" jsonb NOT NULL,
+	"columns" text[] NOT NULL,
+	"suppression_columns" text[] NOT NULL,
+	"mapping" jsonb NOT NULL,
+	"fill" jsonb DEFAULT '{}'::jsonb NOT NULL,
+	"date_order" text,
+	"row_count" integer,
+	"committed_batches" integer[] DEFAULT '{}' NOT NULL,
+	"created" integer DEFAULT 0 NOT NULL,
+	"updated" integer DEFAULT 0 NOT NULL,
+	"repeated" integer DEFAULT 0 NOT NULL,
+	"skipped" integer DEFAULT 0 NOT NULL,
+	"kept_opt_outs" integer DEFAULT 0 NOT NULL,
+	"mailable" integer DEFAULT 0 NOT NULL,
+	"has_skipped_rows_file" boolean DEFAULT false NOT NULL,
+	"error" text,
+	CONSTRAINT "contact_imports_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "skipped_import_rows" (
+	"workspace_id" uuid NOT NULL,
+	"import_id" uuid NOT NULL,
+	"row_number" integer NOT NULL,
+	"reason" text NOT NULL,
+	"cells" text[] NOT NULL,
+	CONSTRAINT "skipped_import_rows_workspace_id_import_id_row_number_pk" PRIMARY KEY("workspace_id","import_id","row_number")
+);
+--> statement-breakpoint
 CREATE TABLE "address_records" (
 	"workspace_id" uuid NOT NULL,
 	"address_hash" "bytea" NOT NULL,
@@ -577,6 +613,8 @@ ALTER TABLE "campaign_recipients" ADD CONSTRAINT "campaign_recipients_campaign" 
 ALTER TABLE "campaign_recipients" ADD CONSTRAINT "campaign_recipients_contact" FOREIGN KEY ("workspace_id","contact_id") REFERENCES "public"."contacts"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "campaigns" ADD CONSTRAINT "campaigns_sent_by_id_users_id_fk" FOREIGN KEY ("sent_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "contact_imports" ADD CONSTRAINT "contact_imports_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "skipped_import_rows" ADD CONSTRAINT "skipped_import_rows_import" FOREIGN KEY ("workspace_id","import_id") REFERENCES "public"."contact_imports"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "address_records" ADD CONSTRAINT "address_records_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_events" ADD CONSTRAINT "consent_events_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "consent_events" ADD CONSTRAINT "consent_events_contact" FOREIGN KEY ("workspace_id","contact_id") REFERENCES "public"."contacts"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint

@@ -42,6 +42,7 @@ export const subscriberSchema = z.object({
 });
 
 export type MailingList = z.infer<typeof mailingListSchema>;
+export type MailingListFields = z.infer<typeof mailingListFieldsSchema>;
 export type Subscriber = z.infer<typeof subscriberSchema>;
 
 export function suggestConsentWording(workspaceName: string): string {

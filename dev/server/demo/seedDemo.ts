@@ -7,6 +7,7 @@ import { seedAgent } from './agent';
 import { seedAgreements } from './agreements';
 import { seedCalendar } from './calendar';
 import { seedCampaigns } from './campaigns';
+import { seedContactImports } from './contactImports';
 import { seedContacts } from './contacts';
 import { seedDesigns } from './designs';
 import { seedFocus } from './focus';
@@ -22,6 +23,7 @@ import {
 // In order: a seed may use the records of an earlier one.
 const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedContacts,
+  seedContactImports,
   seedTeam,
   seedMailingLists,
   seedCalendar,

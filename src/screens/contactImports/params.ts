@@ -1,3 +1,4 @@
 export type ContactImportsParams = {
   NewContactImport: undefined;
+  ContactImport: { id: string };
 };
