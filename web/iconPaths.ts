@@ -45,6 +45,7 @@ export const ICON_PATHS: Record<IconName, string> = {
   'chevron-right': icons.mdiChevronRight,
   'chevron-up': icons.mdiChevronUp,
   'circle-multiple-outline': icons.mdiCircleMultipleOutline,
+  'circle-off-outline': icons.mdiCircleOffOutline,
   'circle-outline': icons.mdiCircleOutline,
   'clock-outline': icons.mdiClockOutline,
   close: icons.mdiClose,

@@ -43,6 +43,7 @@ export type IconName =
   | 'chevron-right'
   | 'chevron-up'
   | 'circle-multiple-outline'
+  | 'circle-off-outline'
   | 'circle-outline'
   | 'clock-outline'
   | 'close'
