@@ -19,6 +19,8 @@ export interface NewNotification {
   path: string;
   /** Replaces the default email, which repeats the title and the body. */
   emailContent?: EmailContent;
+  /** Sends no email, for a notice that is minor or that another email already covers. */
+  isInboxOnly?: boolean;
 }
 
 /** Makes the email's links into the app open in this workspace, whichever one is active. */
@@ -37,7 +39,7 @@ function addWorkspaceToActions(
 /** Notifies a member in the inbox and by email. Does nothing for a user who has left the workspace. */
 export async function notifyUser(
   context: WorkspaceContext,
-  { emailContent, ...notification }: NewNotification,
+  { emailContent, isInboxOnly, ...notification }: NewNotification,
 ): Promise<void> {
   const { db, settings, workspace } = context;
   const { userId, kind, title, body, path } = notification;
@@ -47,7 +49,7 @@ export async function notifyUser(
   await db
     .insert(notifications)
     .values({ ...buildRecordValues(context), ...notification });
-  if (await isEmailEnabled(context, userId, kind)) {
+  if (!isInboxOnly && (await isEmailEnabled(context, userId, kind))) {
     const user = await getUser(context, userId);
     const content =
       emailContent ??
