@@ -24,7 +24,12 @@ const CHUNK_BYTES = MEGABYTE;
 
 export type FileContent = Iterable<Uint8Array> | AsyncIterable<Uint8Array>;
 export type FileMetadata = Pick<FileRow, 'name' | 'kind' | 'contentType'> &
-  Partial<Pick<FileRow, 'id' | 'width' | 'height' | 'pages' | 'readerIds'>>;
+  Partial<
+    Pick<
+      FileRow,
+      'id' | 'width' | 'height' | 'pages' | 'hasDigitalSignature' | 'readerIds'
+    >
+  >;
 
 async function* splitIntoChunks(content: FileContent): AsyncGenerator<Buffer> {
   let pendingParts: Uint8Array[] = [];

@@ -31,6 +31,8 @@ export const files = pgTable(
     width: integer(),
     height: integer(),
     pages: jsonb().$type<StoredFile['pages']>(),
+    /** A PDF that was signed with a certificate. Rewriting it breaks that signature. */
+    hasDigitalSignature: boolean().notNull().default(false),
     /** The users who may read the file besides the owner. Null means every member. */
     readerIds: uuid().array(),
     /** When the file was stored or last lost a reference. */
