@@ -55,6 +55,105 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_referral_code" UNIQUE("referral_code")
 );
 --> statement-breakpoint
+CREATE TABLE "agreement_events" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"agreement_id" uuid NOT NULL,
+	"description" text NOT NULL,
+	"ip_address" text,
+	CONSTRAINT "agreement_events_workspace_id_agreement_id_id_pk" PRIMARY KEY("workspace_id","agreement_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "agreement_templates" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"title" text NOT NULL,
+	"message" text NOT NULL,
+	"file_ref" uuid NOT NULL,
+	"expiry_days" integer NOT NULL,
+	"roles" jsonb NOT NULL,
+	"fields" jsonb NOT NULL,
+	CONSTRAINT "agreement_templates_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "agreements" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sender_id" uuid,
+	"sender_name" text DEFAULT '' NOT NULL,
+	"title" text NOT NULL,
+	"message" text NOT NULL,
+	"search_text" text NOT NULL,
+	"file_ref" uuid NOT NULL,
+	"has_digital_signature" boolean NOT NULL,
+	"fields" jsonb NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"expiry_days" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	"sent_at" timestamp (3) with time zone,
+	"original_sha256" text,
+	"void_reason" text,
+	"completed_at" timestamp (3) with time zone,
+	"completed_file_ref" uuid,
+	"completed_sha256" text,
+	"is_sealed" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "agreements_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "signatures" (
+	"workspace_id" uuid NOT NULL,
+	"agreement_id" uuid NOT NULL,
+	"signer_id" uuid NOT NULL,
+	"signature" jsonb NOT NULL,
+	"initials" jsonb NOT NULL,
+	"field_values" jsonb NOT NULL,
+	"time_zone" text NOT NULL,
+	"consent_wording" text NOT NULL,
+	"channel" text NOT NULL,
+	"ip_address" text,
+	"user_agent" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "signatures_workspace_id_agreement_id_signer_id_pk" PRIMARY KEY("workspace_id","agreement_id","signer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "signer_contacts" (
+	"workspace_id" uuid NOT NULL,
+	"agreement_id" uuid NOT NULL,
+	"signer_id" uuid NOT NULL,
+	"contact_id" uuid NOT NULL,
+	CONSTRAINT "signer_contacts_workspace_id_agreement_id_signer_id_pk" PRIMARY KEY("workspace_id","agreement_id","signer_id")
+);
+--> statement-breakpoint
+CREATE TABLE "signers" (
+	"workspace_id" uuid NOT NULL,
+	"agreement_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	"order" integer NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"invited_at" timestamp (3) with time zone,
+	"reminder_due_at" timestamp (3) with time zone,
+	"reminded_at" timestamp (3) with time zone,
+	"viewed_at" timestamp (3) with time zone,
+	"signed_at" timestamp (3) with time zone,
+	"declined_at" timestamp (3) with time zone,
+	CONSTRAINT "signers_workspace_id_agreement_id_id_pk" PRIMARY KEY("workspace_id","agreement_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "signing_links" (
+	"workspace_id" uuid NOT NULL,
+	"agreement_id" uuid NOT NULL,
+	"signer_id" uuid NOT NULL,
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"is_revoked" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "booking_pages" (
 	"workspace_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -409,6 +508,7 @@ CREATE TABLE "files" (
 	"width" integer,
 	"height" integer,
 	"pages" jsonb,
+	"has_digital_signature" boolean DEFAULT false NOT NULL,
 	"reader_ids" uuid[],
 	"last_used_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "files_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
@@ -590,6 +690,16 @@ ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_user
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agreement_events" ADD CONSTRAINT "agreement_events_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agreement_events" ADD CONSTRAINT "agreement_events_agreement" FOREIGN KEY ("workspace_id","agreement_id") REFERENCES "public"."agreements"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agreement_templates" ADD CONSTRAINT "agreement_templates_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agreements" ADD CONSTRAINT "agreements_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agreements" ADD CONSTRAINT "agreements_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_signer" FOREIGN KEY ("workspace_id","agreement_id","signer_id") REFERENCES "public"."signers"("workspace_id","agreement_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signer_contacts" ADD CONSTRAINT "signer_contacts_signer" FOREIGN KEY ("workspace_id","agreement_id","signer_id") REFERENCES "public"."signers"("workspace_id","agreement_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signer_contacts" ADD CONSTRAINT "signer_contacts_contact" FOREIGN KEY ("workspace_id","contact_id") REFERENCES "public"."contacts"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signers" ADD CONSTRAINT "signers_agreement" FOREIGN KEY ("workspace_id","agreement_id") REFERENCES "public"."agreements"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signing_links" ADD CONSTRAINT "signing_links_signer" FOREIGN KEY ("workspace_id","agreement_id","signer_id") REFERENCES "public"."signers"("workspace_id","agreement_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_pages" ADD CONSTRAINT "booking_pages_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_pages" ADD CONSTRAINT "booking_pages_host_id_users_id_fk" FOREIGN KEY ("host_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -653,6 +763,15 @@ ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIG
 CREATE INDEX "passkeys_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "agreements_newest" ON "agreements" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "agreements_by_file" ON "agreements" USING btree ("workspace_id","file_ref");--> statement-breakpoint
+CREATE INDEX "agreements_by_sender" ON "agreements" USING btree ("sender_id");--> statement-breakpoint
+CREATE INDEX "agreements_by_expiry" ON "agreements" USING btree ("status","expires_at");--> statement-breakpoint
+CREATE INDEX "agreements_by_hash" ON "agreements" USING btree ("completed_sha256");--> statement-breakpoint
+CREATE INDEX "signer_contacts_by_contact" ON "signer_contacts" USING btree ("workspace_id","contact_id");--> statement-breakpoint
+CREATE INDEX "signers_by_email" ON "signers" USING btree ("workspace_id","email");--> statement-breakpoint
+CREATE INDEX "signers_by_reminder" ON "signers" USING btree ("reminder_due_at");--> statement-breakpoint
+CREATE INDEX "signing_links_by_signer" ON "signing_links" USING btree ("workspace_id","agreement_id","signer_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "booking_pages_unique_slug" ON "booking_pages" USING btree ("slug") WHERE "booking_pages"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "bookings_by_page" ON "bookings" USING btree ("workspace_id","page_id","start","id");--> statement-breakpoint
 CREATE INDEX "bookings_by_event" ON "bookings" USING btree ("workspace_id","event_id");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import { buffer as readToBuffer } from 'node:stream/consumers';
 import { uploadFile } from '@worksprig/core/files';
+import { storePdf } from '../modules/agreements';
 import { readUpload, storeFile, storeImage } from '../modules/files';
 import { requireHttp } from '../platform/context';
 import { defineHandler } from '../platform/http/handler';
@@ -12,6 +13,13 @@ export const uploadFileHandler = defineHandler(
     );
     if (kind === 'image') {
       return storeImage(context, {
+        id,
+        name,
+        bytes: await readToBuffer(content),
+      });
+    }
+    if (kind === 'pdf') {
+      return storePdf(context, {
         id,
         name,
         bytes: await readToBuffer(content),

@@ -1,6 +1,6 @@
 export { buildPublicImageUrl, buildSignedFileUrl } from './mediaUrls';
 export { filesModule } from './module';
-export { readUpload } from './readUpload';
+export { hasPdfHeader, readUpload } from './readUpload';
 export { getImages, setFileReferences } from './references';
 export {
   buildFileDownload,

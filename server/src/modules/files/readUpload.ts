@@ -3,7 +3,7 @@ import { LIMITS, MEGABYTE } from '@worksprig/core/common';
 import type { FileKind } from '@worksprig/core/files';
 import busboy from 'busboy';
 import type { Request } from 'express';
-import { fileTypeStream } from 'file-type/node';
+import { fileTypeStream, type Detector } from 'file-type/node';
 import { TooLargeError, ValidationError } from '../../platform/errors';
 
 const SIZE_LIMITS: Record<FileKind, { label: string; maxBytes: number }> = {
@@ -12,6 +12,7 @@ const SIZE_LIMITS: Record<FileKind, { label: string; maxBytes: number }> = {
   data: { label: 'file', maxBytes: LIMITS.csvBytes },
 };
 const MULTIPART_OVERHEAD_BYTES = 16 * 1024;
+const PDF_HEADER_RANGE_BYTES = 1024;
 // Only formats with long signatures: a CSV that starts with "BM" is not a bitmap.
 const DETECTED_TYPE_PATTERN =
   /^(image\/(jpeg|png|apng|webp|tiff|avif|hei[cf])|application\/pdf)$/;
@@ -22,6 +23,24 @@ export interface Upload {
   /** Throws a 413 once it passes the limit for `kind`. */
   content: AsyncIterable<Uint8Array>;
 }
+
+/** Readers accept a header anywhere in the first 1,024 bytes, such as after a printer's job commands. */
+export function hasPdfHeader(bytes: Uint8Array): boolean {
+  const prefix = Buffer.from(bytes.subarray(0, PDF_HEADER_RANGE_BYTES));
+  return /%PDF-\d\.\d/.test(prefix.toString('latin1'));
+}
+
+// file-type's own PDF detector looks only at the first bytes.
+const PDF_DETECTOR: Detector = {
+  id: 'pdf',
+  async detect(tokenizer) {
+    const prefix = new Uint8Array(PDF_HEADER_RANGE_BYTES);
+    await tokenizer.peekBuffer(prefix, { mayBeLess: true });
+    return hasPdfHeader(prefix)
+      ? { ext: 'pdf', mime: 'application/pdf' }
+      : undefined;
+  },
+};
 
 function assertWithinLimit(kind: FileKind, byteCount: number): void {
   const { label, maxBytes } = SIZE_LIMITS[kind];
@@ -48,11 +67,11 @@ async function* limitSize(
 }
 
 function getFileKind(mediaType: string, fileName: string): FileKind {
-  if (mediaType.startsWith('image/')) {
-    return 'image';
-  }
   if (mediaType === 'application/pdf' || /\.pdf$/i.test(fileName)) {
     return 'pdf';
+  }
+  if (mediaType.startsWith('image/')) {
+    return 'image';
   }
   return /\.(jpe?g|png|gif|webp|heic)$/i.test(fileName) ? 'image' : 'data';
 }
@@ -98,7 +117,9 @@ export async function readUpload(request: Request): Promise<Upload> {
   // Discarding the rest of a refused upload lets the client read the error.
   request.res?.on('finish', () => request.unpipe().resume());
   const { stream, info } = await openFilePart(request);
-  const typedStream = await fileTypeStream(stream);
+  const typedStream = await fileTypeStream(stream, {
+    customDetectors: [PDF_DETECTOR],
+  });
   const detectedType = typedStream.fileType?.mime ?? '';
   const name = (info.filename || 'file')
     .replace(/\p{Control}/gu, '')
