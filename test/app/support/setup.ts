@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
@@ -28,6 +29,8 @@ require('react-native-css-interop/dist/runtime/native/styles').injectData(
 configure({ asyncUtilTimeout: 30_000 });
 
 beforeEach(() => AsyncStorage.clear());
+// `onlineManager` is global, so a test that ends offline would start the next one offline.
+beforeEach(() => onlineManager.setOnline(true));
 
 // The whole app runs on real timers, so navigation and polling update between a test's steps by design.
 const printError = console.error;
