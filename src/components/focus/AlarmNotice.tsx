@@ -1,14 +1,10 @@
-import { useServices } from '../../context/ServicesContext';
-import { useAlarmPermission } from '../../hooks/focus/useAlarmPermission';
-import { useAction } from '../../hooks/useAction';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
+import { PermissionNotice } from '../notifications/PermissionNotice';
 import { Button, Notice } from '../ui';
 
 /** Offers the end-of-session notification. The system prompt appears only on request. */
 export function AlarmNotice() {
-  const { openSystemSettings } = useServices();
-  const { permission, requestPermission } = useAlarmPermission();
-  const request = useAction(requestPermission);
-
+  const { permission, requestPermission } = useNotificationPermission();
   if (permission === 'undetermined') {
     return (
       <Notice
@@ -17,28 +13,11 @@ export function AlarmNotice() {
           <Button
             label="Turn on notifications"
             variant="link"
-            onPress={request.run}
+            onPress={requestPermission}
           />
         }
       />
     );
   }
-  if (permission === 'denied') {
-    return (
-      <Notice
-        status="neutral"
-        message={`To be notified when the time is up, allow notifications for Worksprig in your ${openSystemSettings ? 'phone' : 'browser'}’s settings.`}
-        action={
-          openSystemSettings && (
-            <Button
-              label="Open settings"
-              variant="link"
-              onPress={openSystemSettings}
-            />
-          )
-        }
-      />
-    );
-  }
-  return null;
+  return permission === 'denied' ? <PermissionNotice /> : null;
 }

@@ -2,7 +2,7 @@ import { getEndTimeMs } from '@worksprig/core/focus';
 import { useEffect } from 'react';
 import { showToast } from '../../components/ui/ToastHost';
 import { useServices } from '../../context/ServicesContext';
-import { useAlarmPermission } from './useAlarmPermission';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { useRecentSessions } from './useRecentSessions';
 
 const POLL_INTERVAL_MS = 60_000;
@@ -17,7 +17,7 @@ const END_NOTIFICATION = {
 /** While a session runs, keeps the screen awake and announces its end. */
 export function useFocusAlarm(): void {
   const { notifications, keepScreenAwake, crashReporter } = useServices();
-  const { permission } = useAlarmPermission();
+  const { permission } = useNotificationPermission();
   const { query, activeSession } = useRecentSessions(POLL_INTERVAL_MS);
   // A notification scheduled before the app closed must stay until the session is known.
   const canSchedule = query.data !== undefined && permission === 'granted';

@@ -2,6 +2,7 @@ import { execSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import getPort from 'get-port';
+import { buildDatabaseUrl } from '../../../dev/server/databases';
 
 /** Builds the dev web entry, and serves it from the real server on a new database. */
 export default async function startTestStack() {
@@ -15,14 +16,11 @@ export default async function startTestStack() {
   const [port, inboxPort] = [await getPort(), await getPort()];
   process.env.E2E_SERVER_URL = `http://localhost:${port}`;
   process.env.E2E_INBOX_URL = `http://localhost:${inboxPort}`;
+  const databaseName = `worksprig_e2e_${randomUUID().slice(0, 8)}`;
+  process.env.E2E_DATABASE_URL = buildDatabaseUrl(databaseName);
   const serverProcess = spawn(
     'node',
-    [
-      '--import',
-      'tsx',
-      'test/e2e/support/serve.mts',
-      `worksprig_e2e_${randomUUID().slice(0, 8)}`,
-    ],
+    ['--import', 'tsx', 'test/e2e/support/serve.mts', databaseName],
     {
       stdio: ['ignore', 'inherit', 'inherit', 'ipc'],
       env: {

@@ -75,6 +75,10 @@ export async function askCoach(
         description: 'Coach answer',
       },
       async (transaction, reply) => {
+        // The coach offers no tools, so a reply with only tool calls is no answer.
+        if (reply.text === '') {
+          throw new ModelError('model_empty_reply');
+        }
         await updateMessage(transaction, question.id, { pendingUntil: null });
         return insertMessage(transaction, {
           role: 'assistant',
