@@ -1,4 +1,9 @@
 import type { Desktop } from '../src/services/desktop';
+import {
+  enterFullScreen,
+  hasOpenDialog,
+  subscribeToWheel,
+} from './canvasControls';
 import { subscribeToUpdates } from './updates';
 
 export const desktop: Desktop = {
@@ -22,6 +27,9 @@ export const desktop: Desktop = {
   },
 
   subscribeToUpdates,
+  subscribeToWheel,
+  enterFullScreen,
+  hasOpenDialog,
 
   confirmBeforeClose() {
     const preventUnload = (event: BeforeUnloadEvent) => event.preventDefault();

@@ -47,6 +47,7 @@ export const designSummarySchema = designSchema
 export const savedColorSchema = z.object({ id: z.string(), color: z.string() });
 
 export type DesignFields = z.output<typeof designFieldsSchema>;
+export type DesignFormat = Pick<DesignFields, 'kind' | 'width' | 'height'>;
 export type Design = z.output<typeof designSchema>;
 export type DesignSummary = z.output<typeof designSummarySchema>;
 export type ExportFormat = (typeof EXPORT_FORMATS)[number];

@@ -8,6 +8,8 @@ interface Snapshot {
   slides: Slide[];
   slideIndex: number;
   layerId?: string;
+  /** Whether dragging the selected image moves the picture inside its layer. */
+  isCropping?: boolean;
 }
 
 export interface EditorState extends Snapshot {
@@ -30,6 +32,7 @@ export type EditorAction =
   | Change
   | { type: 'selectLayer'; layerId: string | undefined }
   | { type: 'selectSlide'; slideIndex: number }
+  | { type: 'setCropping'; isCropping: boolean }
   | { type: 'undo' }
   | { type: 'redo' }
   | { type: 'load'; slides: Slide[] };
@@ -120,10 +123,7 @@ function applyChange(snapshot: Snapshot, change: Change): Snapshot {
   }
 }
 
-export function reduceEditorState(
-  state: EditorState,
-  action: EditorAction,
-): EditorState {
+function applyAction(state: EditorState, action: EditorAction): EditorState {
   const { undoStack, redoStack, ...snapshot } = state;
   switch (action.type) {
     case 'selectLayer':
@@ -134,6 +134,8 @@ export function reduceEditorState(
         slideIndex: clampIndex(action.slideIndex, state.slides),
         layerId: undefined,
       };
+    case 'setCropping':
+      return { ...state, isCropping: action.isCropping };
     case 'load':
       return {
         ...createEditorState(action.slides),
@@ -166,4 +168,14 @@ export function reduceEditorState(
         redoStack: [],
       };
   }
+}
+
+export function reduceEditorState(
+  state: EditorState,
+  action: EditorAction,
+): EditorState {
+  const nextState = applyAction(state, action);
+  return nextState.layerId === state.layerId
+    ? nextState
+    : { ...nextState, isCropping: false };
 }

@@ -1,4 +1,5 @@
 export * from './designSchemas';
+export * from './dragging';
 export * from './editorState';
 export * from './fonts';
 export * from './geometry';

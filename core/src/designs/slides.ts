@@ -1,5 +1,5 @@
 import { MAX_TITLE_LENGTH } from './designSchemas';
-import type { ImageLayer, Slide } from './layerSchemas';
+import type { ImageLayer, Layer, Slide } from './layerSchemas';
 
 interface Identified {
   id: string;
@@ -60,6 +60,49 @@ export function createBlankSlide(): Slide {
 export function listImageLayers(slides: Slide[]): ImageLayer[] {
   return slides.flatMap(slide =>
     slide.layers.filter(layer => layer.type === 'image'),
+  );
+}
+
+export function removeImageLayers(slides: Slide[], fileId: string): Slide[] {
+  return slides.map(slide => ({
+    ...slide,
+    layers: slide.layers.filter(
+      layer => layer.type !== 'image' || layer.props.fileId !== fileId,
+    ),
+  }));
+}
+
+/** The main colour of a layer. Null for an image. */
+export function getLayerColor({ props }: Layer): string | null {
+  if ('color' in props) {
+    return props.color;
+  }
+  if ('fill' in props) {
+    return props.fill ?? props.stroke;
+  }
+  return 'stroke' in props ? props.stroke : null;
+}
+
+export function listSlideColors(slides: Slide[]): string[] {
+  const colors = slides.flatMap(slide => [
+    slide.background,
+    ...slide.layers.flatMap(layer => getLayerColor(layer) ?? []),
+  ]);
+  return [...new Set(colors)];
+}
+
+/** The index of the first slide that differs between two versions, or 0 when none does. */
+export function findDifferingSlideIndex(
+  first: Slide[],
+  second: Slide[],
+): number {
+  const longerSlides = first.length > second.length ? first : second;
+  return Math.max(
+    0,
+    longerSlides.findIndex(
+      (_, index) =>
+        JSON.stringify(first[index]) !== JSON.stringify(second[index]),
+    ),
   );
 }
 

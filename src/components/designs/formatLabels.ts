@@ -5,7 +5,7 @@ export const LABELED_FORMATS = [
   { label: 'Post', format: DESIGN_FORMATS.post },
   { label: 'Story', format: DESIGN_FORMATS.story },
   { label: 'A4', format: DESIGN_FORMATS.a4 },
-  { label: '16:9 deck', format: DESIGN_FORMATS.widescreen },
+  { label: '16:9', format: DESIGN_FORMATS.widescreen },
 ];
 
 export function describeFormat(

@@ -1,3 +1,5 @@
 export type DesignsParams = {
   Designs: undefined;
+  NewDesign: undefined;
+  DesignEditor: { id: string };
 };

@@ -1,4 +1,4 @@
-import type { DesignFields } from '../designSchemas';
+import type { DesignFormat } from '../designSchemas';
 import { getFontName } from '../fonts';
 import {
   LAYER_RANGES,
@@ -27,7 +27,7 @@ interface TextOptions extends Partial<TextLayer['props']> {
 
 export interface Template {
   label: string;
-  format: Pick<DesignFields, 'kind' | 'width' | 'height'>;
+  format: DesignFormat;
   /** The text that a user starts from. Its footer is the name of the workspace. */
   sampleText: Omit<TemplateText, 'footer'>;
   buildSlides(text: TemplateText): Slide[];
@@ -101,11 +101,11 @@ export function buildText(
       fontSize: Math.floor(layer.props.fontSize * 0.96),
     });
   }
+  const textHeight = getTextHeight(layer);
   return normalizeLayer({
     ...layer,
-    y:
-      y +
-      (h - getTextHeight(layer)) * VERTICAL_ALIGNMENT_FRACTIONS[verticalAlign],
+    y: y + (h - textHeight) * VERTICAL_ALIGNMENT_FRACTIONS[verticalAlign],
+    h: textHeight,
   });
 }
 

@@ -77,7 +77,7 @@ export const hiringTemplate: Template = {
   label: 'We’re hiring',
   format: DESIGN_FORMATS.story,
   sampleText: {
-    headline: 'Come and work with us',
+    headline: 'Come and join our little team',
     subheading: 'We’re hiring!',
     details: 'Front desk, part time\nThree mornings a week\nTraining provided',
     sections: [],

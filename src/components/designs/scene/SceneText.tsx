@@ -4,7 +4,7 @@ import {
   type TextContent,
 } from '@worksprig/core/designs';
 import { Platform } from 'react-native';
-import { Text as SvgText } from 'react-native-svg';
+import { Text as SvgText, TSpan } from 'react-native-svg';
 
 const TEXT_ANCHORS = { left: 'start', center: 'middle', right: 'end' } as const;
 // Hebrew, Arabic, and the Indic and South-East Asian scripts.
@@ -23,19 +23,6 @@ function preserveSpaces(text: string): string {
   );
 }
 
-/**
- * On Android, react-native-svg draws one character at a time, which leaves Arabic unjoined.
- * With `inlineSize` it uses the system's text layout, in a box whose left edge is `x`.
- */
-function getAndroidLayoutProps(
-  { x, align, fontSize }: TextContent,
-  line: TextContent['lines'][number],
-) {
-  // Twice the width, so that the system never wraps the line again.
-  const inlineSize = 2 * measureText(line.text, line.fontName, fontSize);
-  return { inlineSize, x: x - inlineSize * ALIGNMENT_FRACTIONS[align] };
-}
-
 export function SceneText({
   content,
   opacity,
@@ -43,24 +30,30 @@ export function SceneText({
   content: TextContent;
   opacity: number;
 }) {
-  return content.lines.map(line => {
-    const hasComplexScript = COMPLEX_SCRIPT_PATTERN.test(line.text);
-    const text = preserveSpaces(line.text);
+  const { lines, x, align, fontSize, color } = content;
+  return lines.map(({ text, fontName, baselineY }) => {
+    const hasComplexScript = COMPLEX_SCRIPT_PATTERN.test(text);
+    // On Android, react-native-svg draws one character at a time, which leaves Arabic unjoined.
+    // With `inlineSize` it uses the system's text layout, in a box that starts at `x`.
+    // Twice the measured width keeps the system from wrapping the line again.
+    const inlineSize =
+      hasComplexScript && Platform.OS === 'android'
+        ? 2 * measureText(text, fontName, fontSize)
+        : 0;
     return (
       <SvgText
-        key={line.baselineY}
-        x={content.x}
-        y={line.baselineY}
-        fontFamily={`${line.fontName}, sans-serif`}
-        fontSize={content.fontSize}
-        textAnchor={TEXT_ANCHORS[content.align]}
-        fill={content.color}
+        key={baselineY}
+        x={x - inlineSize * ALIGNMENT_FRACTIONS[align]}
+        y={baselineY}
+        fontFamily={`${fontName}, sans-serif`}
+        fontSize={fontSize}
+        textAnchor={TEXT_ANCHORS[align]}
+        fill={color}
         fillOpacity={opacity}
-        {...(hasComplexScript &&
-          Platform.OS === 'android' &&
-          getAndroidLayoutProps(content, line))}
       >
-        {hasComplexScript ? isolateDirection(text) : text}
+        <TSpan {...(inlineSize > 0 && { inlineSize })}>
+          {preserveSpaces(hasComplexScript ? isolateDirection(text) : text)}
+        </TSpan>
       </SvgText>
     );
   });

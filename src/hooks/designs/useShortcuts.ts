@@ -1,0 +1,45 @@
+import { useContext, useEffect, useEffectEvent } from 'react';
+import { useServices } from '../../context/ServicesContext';
+import type { KeyPress } from '../../services/desktop';
+import { IsScreenFocusedContext } from '../useOperationQuery';
+
+/** Handlers by lower-case key combination, such as `command+shift+z`. */
+export type Shortcuts = Record<string, (() => void) | undefined>;
+
+/** Handles keys on a desktop, except while the user types or, unless `isInDialog`, while a dialog is open. */
+export function useShortcuts(
+  shortcuts: Shortcuts,
+  { isInDialog = false } = {},
+): void {
+  const { desktop } = useServices();
+  const isScreenFocused = useContext(IsScreenFocusedContext);
+
+  const handleKeyPress = useEffectEvent(
+    ({ key, hasCommandKey, hasShiftKey, isTyping }: KeyPress) => {
+      if (
+        isTyping ||
+        !isScreenFocused ||
+        (!isInDialog && desktop?.hasOpenDialog())
+      ) {
+        return false;
+      }
+      const handler =
+        shortcuts[
+          [
+            hasCommandKey && 'command',
+            hasShiftKey && 'shift',
+            key.toLowerCase(),
+          ]
+            .filter(Boolean)
+            .join('+')
+        ];
+      handler?.();
+      return handler !== undefined;
+    },
+  );
+
+  useEffect(
+    () => desktop?.subscribeToKeys(keyPress => handleKeyPress(keyPress)),
+    [desktop],
+  );
+}
