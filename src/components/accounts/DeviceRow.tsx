@@ -2,7 +2,8 @@ import { deleteDevice, type Device } from '@worksprig/core/accounts';
 import { useConfirmedCall } from '../../hooks/settings/useConfirmedCall';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatLastUse } from '../../utils/formatLastUse';
-import { Badge, Pill, Row } from '../ui';
+import { RowButton } from '../settings/RowButton';
+import { Badge, Row } from '../ui';
 
 export function DeviceRow({ device }: { device: Device }) {
   const { id, name, isCurrent, lastActiveAt } = device;
@@ -25,7 +26,8 @@ export function DeviceRow({ device }: { device: Device }) {
       trailing={isCurrent && <Badge label="This device" status="success" />}
       action={
         !isCurrent && (
-          <Pill
+          <RowButton
+            variant="danger"
             label="Sign out"
             accessibilityLabel={`Sign out ${name}`}
             isDisabled={!isOnline}

@@ -1,6 +1,7 @@
 import { formatCount, joinDetails } from '@worksprig/core/common';
 import type { Offer } from '../../hooks/credits/useStore';
-import { Row, Spinner, Text, Touchable } from '../ui';
+import { RowButton } from '../settings/RowButton';
+import { Row } from '../ui';
 
 interface OfferRowProps {
   offer: Offer;
@@ -30,20 +31,14 @@ export function OfferRow({
           : offer.name
       }
       action={
-        <Touchable
-          aria-label={`Buy ${title} for ${offer.price}`}
-          disabled={isDisabled}
+        <RowButton
+          variant="primary"
+          label={offer.price}
+          accessibilityLabel={`Buy ${title} for ${offer.price}`}
+          isLoading={isLoading}
+          isDisabled={isDisabled}
           onPress={() => onBuy(offer.id)}
-          className="min-h-11 min-w-20 items-center justify-center rounded-lg bg-action px-3"
-        >
-          {isLoading ? (
-            <Spinner tone="on-action" />
-          ) : (
-            <Text variant="label" tone="on-action">
-              {offer.price}
-            </Text>
-          )}
-        </Touchable>
+        />
       }
     />
   );

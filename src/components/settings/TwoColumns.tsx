@@ -13,8 +13,8 @@ export function TwoColumns({
 }) {
   return (
     <Grid columnCount={useIsWide() ? 2 : 1}>
-      <View className="gap-3">{first}</View>
-      <View className="gap-3">{second}</View>
+      <View className="grow gap-3">{first}</View>
+      <View className="grow gap-3">{second}</View>
     </Grid>
   );
 }

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { useConfirmedCall } from '../../hooks/settings/useConfirmedCall';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { formatLastUse } from '../../utils/formatLastUse';
-import { Badge, Card, Pill, Text } from '../ui';
+import { RowButton } from '../settings/RowButton';
+import { Badge, Card, Text } from '../ui';
 
 export function ApiKeyCard({
   apiKey,
@@ -49,7 +50,8 @@ export function ApiKeyCard({
       {revokedAt ? (
         <Badge label="Revoked" />
       ) : (
-        <Pill
+        <RowButton
+          variant="danger"
           label="Revoke"
           accessibilityLabel={`Revoke ${label}`}
           isDisabled={!isOnline}

@@ -23,24 +23,37 @@ function ReferralSummary() {
   if (!summary) {
     return null;
   }
+  const signUpFigure = (
+    <FigureCard
+      label="Sign-ups"
+      value={formatNumber(summary.signUpCount)}
+      icon="account-plus-outline"
+      status="info"
+    />
+  );
+  const creditsFigure = (
+    <FigureCard
+      label="Credits earned"
+      value={formatNumber(summary.creditsEarned)}
+      icon="gift-outline"
+      status="success"
+    />
+  );
   return (
     <TwoColumns
       first={<ReferralCodeCard code={summary.code} url={summary.url} />}
       second={
-        <Grid columnCount={isWide ? 1 : 2}>
-          <FigureCard
-            label="Sign-ups"
-            value={formatNumber(summary.signUpCount)}
-            icon="account-plus-outline"
-            status="info"
-          />
-          <FigureCard
-            label="Credits earned"
-            value={formatNumber(summary.creditsEarned)}
-            icon="gift-outline"
-            status="success"
-          />
-        </Grid>
+        isWide ? (
+          <>
+            {signUpFigure}
+            {creditsFigure}
+          </>
+        ) : (
+          <Grid columnCount={2}>
+            {signUpFigure}
+            {creditsFigure}
+          </Grid>
+        )
       }
     />
   );

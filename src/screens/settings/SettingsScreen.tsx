@@ -43,7 +43,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
         <SettingsRow
           icon="account-multiple-outline"
           title="Members and roles"
-          subtitle="Who works here, and what they may do"
+          subtitle="Your team and their rights"
           onPress={() => navigation.navigate('Members')}
         />
         <SettingsRow
