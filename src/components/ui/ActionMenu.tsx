@@ -43,14 +43,19 @@ export function ActionSheet({ title, actions, onClose }: ActionSheetProps) {
 /** A "more" button that opens an `ActionSheet`. */
 export function ActionMenu({
   label = 'More actions',
+  variant,
   ...sheetProps
-}: Omit<ActionSheetProps, 'onClose'> & { label?: string }) {
+}: Omit<ActionSheetProps, 'onClose'> & {
+  label?: string;
+  variant?: 'outlined' | 'plain';
+}) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton
         icon="dots-horizontal"
         label={label}
+        variant={variant}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

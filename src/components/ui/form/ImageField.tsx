@@ -1,4 +1,5 @@
 import { uploadFile } from '@worksprig/core/files';
+import { useEffect, useRef } from 'react';
 import { View } from 'react-native';
 import { useUpload } from '../../../hooks/files/useFileTransfer';
 import { usePickImage } from '../../../hooks/files/usePickImage';
@@ -19,10 +20,19 @@ export function ImageField({ name, label, hint }: FieldProps) {
   } = useFormField<string | null | undefined>(name);
   const pickImage = usePickImage();
   const { upload, progress } = useUpload();
+  // In a list, the field can be moved or removed while its image uploads.
+  const currentSetter = useRef<typeof setValue>(undefined);
+  useEffect(() => {
+    currentSetter.current = setValue;
+    return () => {
+      currentSetter.current = undefined;
+    };
+  });
   const chooseImage = useAction(async () => {
     const image = await pickImage();
     if (image) {
-      setValue((await upload(image)).id);
+      const { id } = await upload(image);
+      currentSetter.current?.(id);
     }
   });
 
