@@ -44,6 +44,8 @@ export const getCampaignReport = defineOperation({
   }),
 });
 
+export type CampaignReport = z.infer<typeof getCampaignReport.output>;
+
 export const listCampaignRecipients = defineOperation({
   name: 'campaigns_list_recipients',
   summary: 'List the people behind one figure of a campaign report',

@@ -1,6 +1,5 @@
 import { findMissingBlockFields } from '../blocks';
-import type { FieldErrors } from '../common';
-import type { CampaignFields, CampaignStatus } from './schemas';
+import { campaignFieldsSchema, type CampaignStatus } from './schemas';
 
 export const RECIPIENTS_PER_CREDIT = 100;
 export const EVERYONE_AUDIENCE_NAME = 'All opted-in contacts';
@@ -13,27 +12,28 @@ export function hasStarted({ status }: { status: CampaignStatus }): boolean {
   return status === 'sending' || status === 'sent';
 }
 
-/** What a draft lacks before it can be sent, by field path. */
-export function findMissingCampaignFields(fields: CampaignFields): FieldErrors {
-  const errors: FieldErrors = {};
-  if (!fields.subject.trim()) {
-    errors.subject = 'Write a subject.';
-  }
-  if (!fields.senderName.trim()) {
-    errors.senderName = 'Say who the email is from.';
-  }
-  if (!fields.segmentId && !fields.sendsToEveryone) {
-    errors.segmentId = 'Choose who gets this campaign.';
-  }
-  if (fields.bodyBlocks.length === 0) {
-    errors.bodyBlocks = 'Add at least one block.';
-  }
-  fields.bodyBlocks.forEach((block, index) => {
-    for (const [name, message] of Object.entries(
-      findMissingBlockFields(block),
-    )) {
-      errors[`bodyBlocks.${index}.${name}`] = message;
+/** A draft that has everything it needs to be sent. */
+export const completeCampaignSchema = campaignFieldsSchema.superRefine(
+  (fields, context) => {
+    const addIssue = (message: string, ...path: (string | number)[]) =>
+      context.addIssue({ code: 'custom', message, path });
+
+    if (!fields.subject) {
+      addIssue('Write a subject.', 'subject');
     }
-  });
-  return errors;
-}
+    if (!fields.senderName) {
+      addIssue('Say who the email is from.', 'senderName');
+    }
+    if (!fields.segmentId && !fields.sendsToEveryone) {
+      addIssue('Choose who gets this campaign.', 'segmentId');
+    }
+    if (fields.bodyBlocks.length === 0) {
+      addIssue('Add at least one block.', 'bodyBlocks');
+    }
+    fields.bodyBlocks.map(findMissingBlockFields).forEach((errors, index) => {
+      for (const [name, message] of Object.entries(errors)) {
+        addIssue(message, 'bodyBlocks', index, name);
+      }
+    });
+  },
+);

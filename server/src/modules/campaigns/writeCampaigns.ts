@@ -2,7 +2,7 @@ import { listBlockFileIds } from '@worksprig/core/blocks';
 import {
   campaignFieldsSchema,
   campaignSchema,
-  findMissingCampaignFields,
+  completeCampaignSchema,
   hasStarted,
   type CampaignFields,
 } from '@worksprig/core/campaigns';
@@ -11,7 +11,8 @@ import type { ParsedInput } from '@worksprig/core/common';
 import type { WorkspaceContext } from '../../platform/context';
 import { generateId } from '../../platform/database/columns';
 import { matchRecord } from '../../platform/database/queries';
-import { ConflictError, ValidationError } from '../../platform/errors';
+import { ConflictError } from '../../platform/errors';
+import { parseInput } from '../../platform/http/input';
 import { getInstant } from '../../platform/time/clock';
 import { getSegment } from '../contacts';
 import { getImages, setFileReferences } from '../files';
@@ -26,13 +27,6 @@ import {
 } from './queries';
 import { getCampaign } from './readCampaigns';
 import { campaigns, type CampaignRow } from './tables';
-
-export function assertComplete(fields: CampaignFields): void {
-  const errors = findMissingCampaignFields(fields);
-  if (Object.keys(errors).length > 0) {
-    throw new ValidationError(errors, 'campaign_incomplete');
-  }
-}
 
 /** Locks a campaign. Throws a 409 if it has started, or is not at `expectedRevision`. */
 export async function lockUnsentCampaign(
@@ -104,7 +98,7 @@ export async function updateCampaign(
   const campaign = await lockUnsentCampaign(context, id, expectedRevision);
   const isScheduled = campaign.status === 'scheduled';
   if (isScheduled) {
-    assertComplete({ ...campaign, ...changes });
+    parseInput(completeCampaignSchema, { ...campaign, ...changes });
   }
   await linkReferences(context, id, changes);
   await updateCampaignRow(context, id, {

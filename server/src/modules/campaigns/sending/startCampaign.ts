@@ -1,7 +1,9 @@
 import { listBlockFileIds } from '@worksprig/core/blocks';
+import { completeCampaignSchema } from '@worksprig/core/campaigns';
 import { sql } from 'drizzle-orm';
 import type { WorkspaceContext } from '../../../platform/context';
 import { ValidationError } from '../../../platform/errors';
+import { parseInput } from '../../../platform/http/input';
 import { getInstant } from '../../../platform/time/clock';
 import { contacts, IS_MAILABLE } from '../../contacts';
 import { setFileReferences } from '../../files';
@@ -10,7 +12,6 @@ import { resolveAudience, type Audience } from '../audience';
 import { renderMailTemplate } from '../mail/mailTemplate';
 import { updateCampaignRow } from '../queries';
 import { campaignLinks, campaignRecipients, type CampaignRow } from '../tables';
-import { assertComplete } from '../writeCampaigns';
 import { settleCharge } from './charges';
 import { enqueueSendJob } from './sendJob';
 
@@ -20,7 +21,7 @@ export async function assertSendable(
   context: WorkspaceContext,
   campaign: CampaignRow,
 ): Promise<void> {
-  assertComplete(campaign);
+  parseInput(completeCampaignSchema, campaign);
   const { postalAddress } = await getSenderIdentity(context);
   if (!postalAddress) {
     throw new ValidationError(
