@@ -23,6 +23,7 @@
 .facts li {
   display: flex;
   gap: 12px;
+  white-space: pre-line;
 }
 .facts .icon {
   margin-top: 2px;
@@ -117,6 +118,7 @@ a.day:hover {
 .zone select {
   min-width: 0;
   min-height: 44px;
+  padding-inline: 4px;
   border: 0;
   background: var(--card);
   color: var(--text);
@@ -129,11 +131,7 @@ a.day:hover {
   grid-template-columns: repeat(auto-fill, minmax(76px, 1fr));
   gap: 8px;
 }
-.time {
-  position: relative;
-  display: grid;
-  cursor: pointer;
-}
+
 .time input {
   position: absolute;
   inset: 0;
@@ -145,7 +143,9 @@ a.day:hover {
   background: none;
   cursor: inherit;
 }
-.time span {
+.time {
+  position: relative;
+  cursor: pointer;
   display: grid;
   place-items: center;
   min-height: 44px;
@@ -155,12 +155,12 @@ a.day:hover {
   font-variant-numeric: tabular-nums;
   text-align: center;
 }
-.time:hover span {
+.time:hover {
   border-color: var(--action);
   color: var(--action);
 }
 a.day[aria-current],
-.time :checked + span {
+.time:has(:checked) {
   border-color: var(--action);
   background: var(--action);
   color: var(--on-action);

@@ -7,6 +7,9 @@ export function formatDuration(durationMin: number): string {
   if (hours === 0) {
     return formatCount(minutes, 'minute');
   }
+  if (minutes === 0 && hours % 24 === 0) {
+    return formatCount(hours / 24, 'day');
+  }
   return minutes === 0
     ? formatCount(hours, 'hour')
     : `${formatCount(hours, 'hour')} ${formatCount(minutes, 'minute')}`;

@@ -1,3 +1,10 @@
+import { seedBookings } from './calendar/bookings';
+import { seedEvents } from './calendar/events';
+import { seedRota } from './calendar/rota';
 import type { Demo } from './demoWorkspace';
 
-export async function seedCalendar(_demo: Demo): Promise<void> {}
+export async function seedCalendar(demo: Demo): Promise<void> {
+  await seedEvents(demo);
+  await seedBookings(demo);
+  await seedRota(demo);
+}

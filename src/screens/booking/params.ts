@@ -1,3 +1,5 @@
 export type BookingParams = {
   BookingPages: { id?: string } | undefined;
+  BookingPageDetail: { id: string };
+  BookingPageForm: { id?: string } | undefined;
 };

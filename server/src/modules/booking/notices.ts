@@ -21,6 +21,11 @@ import { buildManageUrl } from './manageLink';
 import type { BookingWithPage } from './readBookings';
 import { describeZone } from './zoneLabels';
 
+/** RFC 5545 has no escape for a double quote in a parameter, although ical-generator writes one. */
+function formatCommonName(name: string): string {
+  return name.replaceAll('"', "'");
+}
+
 /** An RFC 5546 message. Every revision keeps the UID, so a calendar replaces its copy. */
 export async function buildInvitation(
   context: WorkspaceContext,
@@ -43,10 +48,10 @@ export async function buildInvitation(
       end: new Date(booking.end),
       location: booking.place || null,
       description: `Reschedule or cancel: ${buildManageUrl(context, booking)}`,
-      organizer: { name: sender.name, email: sender.replyTo },
+      organizer: { name: formatCommonName(sender.name), email: sender.replyTo },
       attendees: [
         {
-          name: booking.name,
+          name: formatCommonName(booking.name),
           email: booking.email,
           status: ICalAttendeeStatus.ACCEPTED,
         },

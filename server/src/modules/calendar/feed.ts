@@ -137,6 +137,8 @@ export function renderCalendarFile(
   const stamp = new Date(clock.now());
   return ical({
     ...calendar,
+    // ical-generator writes the name unescaped.
+    name: calendar.name?.replace(/\s+/g, ' '),
     prodId: { company: 'Worksprig', product: 'Calendar', language: 'EN' },
     events: entries.map(entry => ({ ...entry, stamp })),
   }).toString();

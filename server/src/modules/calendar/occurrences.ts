@@ -134,17 +134,16 @@ export function* iterateOccurrences(
   }
 }
 
-/** Throws a 404 unless an occurrence of `event` starts on `date`. */
-export function getOccurrence(event: EventRow, date: string): Occurrence {
+/** The occurrence that starts on `date`, or without a date the earliest. Throws a 404 if there is none. */
+export function getOccurrence(event: EventRow, date?: string): Occurrence {
   const range = resolveRangeFilter(
-    { from: date, to: addDays(date, 1) },
+    { from: date, to: date && addDays(date, 1) },
     event.timeZone,
   );
-  const occurrence = [...iterateOccurrences(event, range)].find(
-    ({ startDate }) => startDate === date,
-  );
-  if (!occurrence) {
-    throw new NotFoundError('event');
+  for (const occurrence of iterateOccurrences(event, range)) {
+    if (!date || occurrence.startDate === date) {
+      return occurrence;
+    }
   }
-  return occurrence;
+  throw new NotFoundError('event');
 }

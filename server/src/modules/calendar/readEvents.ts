@@ -67,10 +67,10 @@ export async function getEvent(
   { id, occurrenceDate }: EventTarget,
 ) {
   const event = await getEventRow(context, id);
-  const occurrence =
-    event.repeat && occurrenceDate
-      ? getOccurrence(event, occurrenceDate)
-      : getFirstOccurrence(event);
+  const occurrence = getOccurrence(
+    event,
+    event.repeat ? occurrenceDate : undefined,
+  );
   return { ...event, ...occurrence, ...(await getParticipants(context, id)) };
 }
 

@@ -52,7 +52,7 @@ async function removeFromSeries(
   }
 }
 
-/** When a weekly or monthly series moves to another day, its exceptions move with it. */
+/** When a weekly or monthly series moves to another day, its exceptions and last occurrence move with it. */
 function applyChanges(
   previous: EventWithParticipants,
   changes: Partial<EventFields>,
@@ -68,7 +68,9 @@ function applyChanges(
   const excludedDates = event.excludedDates
     .filter(date => date >= previous.startDate)
     .map(date => addDays(date, dayShift));
-  return { ...event, excludedDates };
+  const repeatUntil =
+    previous.repeatUntil && addDays(previous.repeatUntil, dayShift);
+  return { ...previous, excludedDates, repeatUntil, ...changes };
 }
 
 export async function createEvent(

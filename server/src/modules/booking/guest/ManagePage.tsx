@@ -45,7 +45,10 @@ function BookingCard({
         <h2>{booking.page.title}</h2>
         <FactList
           facts={[
-            { icon: 'calendar', text: formatRangeInZone(booking, timeZone) },
+            {
+              icon: 'calendar',
+              text: formatRangeInZone(booking, timeZone).replace(', ', '\n'),
+            },
             { icon: 'globe', text: describeZone(booking.start, timeZone) },
             { icon: 'place', text: booking.place },
             { icon: 'person', text: `For ${booking.name}` },

@@ -159,7 +159,7 @@ export function SlotPicker({ month, selectedStart, error }: SlotPickerProps) {
                   defaultChecked={start === selectedStart}
                   required
                 />
-                <span>{label}</span>
+                {label}
               </label>
             ))}
           </div>

@@ -16,9 +16,10 @@ export interface FormState {
 /** A link chooses the day and the zone, and can fill in or tick nothing. */
 export function buildInitialForm(
   request: Request,
-  defaultTimeZone?: string,
+  defaults: FormState['values'] = {},
 ): FormState {
-  const { date, timeZone = defaultTimeZone } = valuesSchema.parse({
+  const { date, timeZone } = valuesSchema.parse({
+    ...defaults,
     ...request.query,
   });
   return { values: { date, timeZone }, errors: {} };

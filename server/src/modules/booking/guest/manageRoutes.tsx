@@ -7,7 +7,7 @@ import {
 } from '../../../platform/context';
 import { parseInput } from '../../../platform/http/input';
 import { parseFormBody, sendPage } from '../../../platform/pages/sendPage';
-import { formatRangeInZone } from '../../../platform/time/zones';
+import { formatRangeInZone, getLocalDate } from '../../../platform/time/zones';
 import { getUser } from '../../accounts';
 import { assertPageActive } from '../bookingPages';
 import {
@@ -118,7 +118,10 @@ export function registerManageRoutes(
       context,
       response,
       booking,
-      buildInitialForm(request, booking.timeZone),
+      buildInitialForm(request, {
+        timeZone: booking.timeZone,
+        date: getLocalDate(Date.parse(booking.start), booking.timeZone),
+      }),
     );
   });
 
