@@ -4,7 +4,8 @@ import {
   listContacts,
   type Contact,
 } from '@worksprig/core/contacts';
-import type { ResponseCache } from './responseCache';
+import { CONTINUATION_SUFFIX, type ResponseCache } from './responseCache';
+import { KEY_SEPARATOR } from './storage';
 
 type ListInput = OperationInput<typeof listContacts>;
 
@@ -113,4 +114,17 @@ export async function readCachedContacts(
     contacts: entries.map(entry => entry.contact),
     contactIdsBySegmentId,
   };
+}
+
+/** Stored by `pageIndex` rather than by cursor, so that each prefetch replaces the previous one. */
+export function writePrefetchedPage(
+  cache: ResponseCache,
+  pageIndex: number,
+  input: ListInput,
+  page: ResultPage<Contact>,
+): Promise<void> {
+  const name = [listContacts.name, pageIndex, CONTINUATION_SUFFIX].join(
+    KEY_SEPARATOR,
+  );
+  return cache.write(name, page, input);
 }

@@ -142,6 +142,8 @@ export function createDataScope(
   function start(): () => void {
     isStopped = false;
     const stopFunctions = [
+      // `refetchOnReconnect` skips a query that is still reading from the cache.
+      onlineManager.subscribe(isOnline => isOnline && refreshQueries()),
       startConnectivityMonitor(services),
       editQueue.start(),
     ];

@@ -1,12 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { getContactName, type Contact } from '@worksprig/core/contacts';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useContactEdits } from '../../hooks/contacts/useContactEdits';
 import { useAction } from '../../hooks/useAction';
-import { useIsWide } from '../../hooks/useIsWide';
 import { ActionMenu, Button, IconButton, showToast, useConfirm } from '../ui';
 import { ContactPickerSheet } from './ContactPickerSheet';
 import { MergeSheet } from './MergeSheet';
+
+// In a narrower window the label would leave too little of the pane for the name.
+const EDIT_LABEL_MIN_WIDTH = 1100;
 
 interface ContactDetailActionsProps {
   contact: Contact;
@@ -22,7 +25,7 @@ export function ContactDetailActions({
 }: ContactDetailActionsProps) {
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const isWide = useIsWide();
+  const showsEditLabel = useWindowDimensions().width >= EDIT_LABEL_MIN_WIDTH;
   const { removeContact } = useContactEdits();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [otherContact, setOtherContact] = useState<Contact>();
@@ -51,7 +54,7 @@ export function ContactDetailActions({
 
   return (
     <>
-      {isWide ? (
+      {showsEditLabel ? (
         <Button variant="secondary" {...editButtonProps} />
       ) : (
         <IconButton {...editButtonProps} />

@@ -4,11 +4,12 @@ import { Linking, View } from 'react-native';
 import { formatDate } from '../../utils/dates';
 import { Badge, Card, Row, showErrorToast, Text } from '../ui';
 
-const CELL_CLASS = 'min-w-56 grow basis-2/5';
+const LINK_CELL_CLASS = 'min-w-56 grow basis-2/5';
+const FIELD_CELL_CLASS = 'min-w-32 grow basis-2/5';
 
 function Field({
   label,
-  className = CELL_CLASS,
+  className = FIELD_CELL_CLASS,
   children,
 }: {
   label: string;
@@ -52,7 +53,7 @@ export function ContactFieldsCard({ contact }: { contact: Contact }) {
   return (
     <Card title="Details">
       <View className="-mb-2 flex-row flex-wrap gap-x-4">
-        <View className={CELL_CLASS}>
+        <View className={LINK_CELL_CLASS}>
           <Row
             title={email}
             subtitle="Send an email"
@@ -62,7 +63,7 @@ export function ContactFieldsCard({ contact }: { contact: Contact }) {
           />
         </View>
         {phone ? (
-          <View className={CELL_CLASS}>
+          <View className={LINK_CELL_CLASS}>
             <Row
               title={phone}
               subtitle="Call"
@@ -72,6 +73,8 @@ export function ContactFieldsCard({ contact }: { contact: Contact }) {
             />
           </View>
         ) : null}
+      </View>
+      <View className="-mb-2 flex-row flex-wrap gap-x-4">
         {tags.length > 0 && (
           <Field label="Tags">
             <View className="flex-row flex-wrap gap-1.5">

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ContactFilter } from '@worksprig/core/contacts';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { ActionMenu, Button, IconButton } from '../ui';
+import { ActionMenu, Icon, IconButton, Text, Touchable } from '../ui';
 import { ExportSheet } from './ExportSheet';
 
 const SHORTCUTS = [
@@ -18,14 +18,18 @@ const SHORTCUTS = [
 export function ContactShortcuts() {
   const navigation = useNavigation();
   return (
-    <View className="-my-2 flex-row flex-wrap justify-between gap-x-3 px-1">
-      {SHORTCUTS.map(({ route, ...buttonProps }) => (
-        <Button
+    <View className="flex-row gap-2">
+      {SHORTCUTS.map(({ route, label, icon }) => (
+        <Touchable
           key={route}
-          variant="link"
-          {...buttonProps}
           onPress={() => navigation.navigate(route)}
-        />
+          className="min-h-11 flex-1 items-center justify-center rounded-lg border border-line px-1 py-1.5"
+        >
+          <Icon name={icon} size={18} tone="action" />
+          <Text variant="badge" className="text-center">
+            {label}
+          </Text>
+        </Touchable>
       ))}
     </View>
   );

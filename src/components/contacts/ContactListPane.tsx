@@ -2,6 +2,7 @@ import { formatCount, formatNumber, joinDetails } from '@worksprig/core/common';
 import { countContacts, type ContactFilter } from '@worksprig/core/contacts';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useContactPrefetch } from '../../hooks/contacts/useContactPrefetch';
 import { useContacts } from '../../hooks/contacts/useContacts';
 import { useContactSelection } from '../../hooks/contacts/useContactSelection';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
@@ -34,6 +35,8 @@ export function ContactListPane({ selectedId, onOpen }: ListPaneProps) {
     keepsPreviousData: true,
   }).data;
   const { target, ...selection } = useContactSelection(filter, contacts);
+
+  useContactPrefetch(contacts.hasNextPage === true);
 
   const isFiltered = Object.values(filter).some(Boolean);
   const hasNoContacts =

@@ -27,3 +27,39 @@ test('leaving with unsaved changes asks first', async () => {
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
+
+test('an edit sends only the changed and the removed custom fields', async () => {
+  const contact = {
+    ...FIXTURE_CONTACT,
+    customFields: { City: 'Bath', Size: 'M', Team: 'Red' },
+  };
+  const app = await renderApp(`contacts/edit?id=${id}`, {
+    fixtures: { contacts_get: contact, contacts_update: contact },
+  });
+
+  await enterText('City', 'Leeds');
+  await pressButton('Remove Size');
+  await pressButton('Save');
+
+  expect(app.getInputs('contacts_update')).toEqual([
+    { id, customFields: { City: 'Leeds', Size: '' } },
+  ]);
+});
+
+test('opting in asks for a source instead of reusing the reason of a reset', async () => {
+  const contact = {
+    ...FIXTURE_CONTACT,
+    consent: 'unknown',
+    consentSource: 'Email address changed',
+  };
+  await renderApp(`contacts/edit?id=${id}`, {
+    fixtures: { contacts_get: contact },
+  });
+
+  await pressButton('Opted in', 'radio');
+  await pressButton('Save');
+
+  expect(
+    await screen.findByText('Say how this person opted in.'),
+  ).toBeOnTheScreen();
+});
