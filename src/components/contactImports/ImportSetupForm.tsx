@@ -40,11 +40,11 @@ export function ImportSetupForm({ draft, onStarted }: ImportSetupFormProps) {
         />
       }
     >
-      <ColumnMappingCard draft={draft} preview={preview.data} />
       <ImportConsentFields
         settings={form.values}
         ambiguousDate={preview.data?.ambiguousDate}
       />
+      <ColumnMappingCard draft={draft} preview={preview.data} />
       <TagsField
         name="fill.tags"
         label="Tag everyone (optional)"

@@ -19,8 +19,8 @@ import { openRows } from './importRows';
 import { createRowReader } from './parsing/rowReader';
 import { contactImports, type ContactImportRow } from './tables';
 
-const CONNECTION_COUNT = 2;
-const MIN_ANALYZED_ROW_COUNT = 10_000;
+const CONNECTION_COUNT = 3;
+const MIN_ANALYZED_ROW_COUNT = 5000;
 const INTERRUPTED_MESSAGE =
   'The import stopped before it finished. Import the file again to add the rest; nobody will be added twice.';
 
@@ -40,18 +40,24 @@ async function importRows(
     .set({ rowCount: scan.rowCount })
     .where(matchRecord(context, contactImports, id));
 
-  await Readable.from(splitIntoBatches(await readFile(), reader, scan)).forEach(
-    async (batch: RowBatch) => {
-      if (!committedBatches.includes(batch.firstRowNumber)) {
-        await commitBatch(context, id, batch);
-      }
-    },
-    { concurrency: CONNECTION_COUNT },
-  );
-  if (scan.rowCount >= MIN_ANALYZED_ROW_COUNT) {
-    // Until autovacuum gets to it, searches would be planned for a much smaller workspace.
-    await db.execute(sql`analyze (skip_locked) ${contacts}`);
-  }
+  const batches = splitIntoBatches(await readFile(), reader, scan);
+  const commitUnlessDone = async (batch: RowBatch | undefined) => {
+    if (batch && !committedBatches.includes(batch.firstRowNumber)) {
+      await commitBatch(context, id, batch);
+    }
+  };
+  // Autovacuum lags by a minute. Until then, plans made for a small table would scan all of it.
+  const refreshStatistics = async () => {
+    if (scan.rowCount >= MIN_ANALYZED_ROW_COUNT) {
+      await db.execute(sql`analyze (skip_locked) ${contacts} (workspace_id)`);
+    }
+  };
+  await commitUnlessDone((await batches.next()).value);
+  await refreshStatistics();
+  await Readable.from(batches).forEach(commitUnlessDone, {
+    concurrency: CONNECTION_COUNT,
+  });
+  await refreshStatistics();
 }
 
 const payloadSchema = z.object({

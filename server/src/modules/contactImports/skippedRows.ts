@@ -15,6 +15,9 @@ export async function writeSkippedRows(
   importId: string,
   rows: SkippedRow[],
 ): Promise<void> {
+  if (rows.length === 0) {
+    return;
+  }
   const storedRows = rows.map(row => {
     const cells = row.cells.map(cleanCell);
     return { ...row, cells: cells.some(parseMailbox) ? [] : cells };

@@ -21,8 +21,8 @@ import type { ContactChange } from './planBatch';
 
 function buildContactInsert(workspaceId: string, changes: ContactChange[]) {
   const rows = changes.map(({ next }) => ({
-    searchText: buildContactSearchText(next),
     ...next,
+    searchText: buildContactSearchText(next),
   }));
   return sql`
     insert into ${contacts} (
@@ -70,14 +70,18 @@ export async function writeContacts(
   const updates = changes.filter(
     ({ previous, next }) => previous && !isDeepStrictEqual(previous, next),
   );
-  await db.execute(buildContactInsert(workspace.id, additions));
-  // Every row conflicts. Unlike a join, a conflict finds it by primary key whatever the statistics say.
-  await db.execute(sql`${buildContactInsert(workspace.id, updates)}
+  if (additions.length > 0) {
+    await db.execute(buildContactInsert(workspace.id, additions));
+  }
+  if (updates.length > 0) {
+    // Every row conflicts. Unlike a join, a conflict finds it by primary key whatever the statistics say.
+    await db.execute(sql`${buildContactInsert(workspace.id, updates)}
     on conflict (workspace_id, id) do update set
       first_name = excluded.first_name, last_name = excluded.last_name, phone = excluded.phone,
       tags = excluded.tags, notes = excluded.notes, custom_fields = excluded.custom_fields,
       consent = excluded.consent, consent_source = excluded.consent_source, consent_at = excluded.consent_at,
       bounce_count = excluded.bounce_count, search_text = excluded.search_text`);
+  }
   await appendConsentEvents(context, changes);
 }
 
@@ -86,6 +90,9 @@ export async function writeSuppressions(
   context: WorkspaceContext,
   suppressions: Suppression[],
 ): Promise<void> {
+  if (suppressions.length === 0) {
+    return;
+  }
   const { db, clock, workspace } = context;
   const now = getInstant(clock);
   const rows = suppressions.map(

@@ -45,8 +45,11 @@ export function normalizeKeyword(text: string): string {
 export function parseMailbox(
   text: string,
 ): { email: string; name: string } | undefined {
+  if (isEmailAddress(text)) {
+    return { email: text.toLowerCase(), name: '' };
+  }
   const match = NAMED_MAILBOX_PATTERN.exec(text);
-  const name = (match?.[1] ?? match?.[3] ?? '').trim();
+  const name = collapseWhitespace(match?.[1] ?? match?.[3] ?? '').trim();
   const [address = ''] = (match?.[2] ?? match?.[4] ?? text).split(
     /[;,\n]| ::: /,
     1,

@@ -13,9 +13,9 @@ const KEYWORDS: Record<ValueMeaning, string> = {
   yes: 'yes y true t 1 x on checked agreed iagree accepted granted given ja j wahr oui vrai si verdadero vero sim verdadeiro waar tak ano igen evet kyllä да истина はい 是 예',
   no: 'no n false f 0 off unchecked declined denied nein falsch non faux falso não nee onwaar nej nei nie ne nem hayır ei нет ложь いいえ 否 아니요',
   opted_in:
-    'optedin optin doubleoptin subscribed confirmed consented express angemeldet abonniert eingewilligt abonné inscrit suscrito iscritto inscrito aangemeld',
+    'optedin optin doubleoptin subscribed consented angemeldet abonniert eingewilligt abonné inscrit suscrito iscritto inscrito aangemeld',
   unsubscribed:
-    'unsubscribed unsubscribe unsub optedout optout withdrawn revoked cancelled canceled blocklisted blacklisted blocked suppressed complained complaint spam junk donotemail donotmail donotcontact abgemeldet ausgetragen widerrufen désabonné désabonnée désinscrit désinscrite baja dadodebaja desuscrito disiscritto descadastrado afgemeld uitgeschreven отписан',
+    'unsubscribed unsubscribe unsub optedout optout withdrawn revoked blocklisted blacklisted blocked suppressed complained complaint spam junk donotemail donotmail donotcontact abgemeldet ausgetragen widerrufen désabonné désabonnée désinscrit désinscrite baja dadodebaja desuscrito disiscritto descadastrado afgemeld uitgeschreven отписан',
   bounced:
     'bounced bounce hardbounce hardbounced cleaned undeliverable unzustellbar rebotado',
   unknown:

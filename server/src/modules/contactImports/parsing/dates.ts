@@ -48,7 +48,8 @@ function splitDateParts(text: string, order: DateOrder): string[] {
   const numbers = foldedText.match(/\d+/g) ?? [];
   const [first = '', second = '', third = ''] = numbers;
   const monthWord = /[a-z]{3,}/.exec(foldedText)?.[0];
-  if (numbers.length !== (monthWord ? 2 : 3)) {
+  const hasOtherWord = !monthWord && /[a-z]/.test(foldedText);
+  if (hasOtherWord || numbers.length !== (monthWord ? 2 : 3)) {
     return [];
   }
   if (monthWord) {

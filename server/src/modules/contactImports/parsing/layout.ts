@@ -94,9 +94,13 @@ function findHeaderRow(rows: InspectedRow[]): InspectedRow | undefined {
 
 /** The right delimiter isolates known headers; failing that, addresses; failing that, most cells. */
 function scoreDelimiter(rows: InspectedRow[]): number {
-  const { headerScore = 0, filledCount = 0 } = findHeaderRow(rows) ?? {};
-  const addressRowCount = rows.filter(row =>
-    row.cells.some(cell => isEmailAddress(cell) && !cell.includes('|')),
+  const headerRow = findHeaderRow(rows);
+  const { headerScore = 0, filledCount = 0 } = headerRow ?? {};
+  const addressRowCount = rows.filter(
+    ({ cells }) =>
+      cells.length <= (headerRow?.cells.length ?? Infinity) &&
+      // An address may contain "|", so an unsplit row could otherwise pass for one.
+      cells.some(cell => isEmailAddress(cell) && !cell.includes('|')),
   ).length;
   return (
     headerScore * INSPECTED_ROW_COUNT +

@@ -1,15 +1,11 @@
-import { validateInput } from '@worksprig/core/common';
 import {
   ENCODING_LABELS,
-  IMPORT_FIELD_LABELS,
+  IMPORT_FIELDS,
   listMappedColumns,
   type Encoding,
   type ImportField,
 } from '@worksprig/core/contactImports';
-import {
-  contactFieldsSchema,
-  type ContactFields,
-} from '@worksprig/core/contacts';
+import type { ContactFields, CustomFields } from '@worksprig/core/contacts';
 import {
   cleanCell,
   collapseWhitespace,
@@ -26,6 +22,7 @@ import {
 } from './consentReader';
 import { findValueMeaning } from './consentValues';
 import { createTimestampParser } from './dates';
+import { findLimitViolation } from './fieldLimits';
 
 /** An empty field means that the row says nothing about it. */
 export interface ImportedContact extends ContactFields {
@@ -48,11 +45,24 @@ const DATE_REASONS = {
   invalid: 'The consent date can’t be read',
 };
 
-function describeFieldError([path, message]: [string, string]): string {
-  const [field, ...customName] = path.split('.');
-  const label =
-    IMPORT_FIELD_LABELS[field as ImportField] ?? customName.join('.');
-  return `${label}: ${message}`;
+function listValues(cells: string[], indexes: number[]): string[] {
+  return indexes.map(index => cleanCell(cells[index] ?? '')).filter(Boolean);
+}
+
+/** The first result of `parse` that is not empty. */
+function findValue<Value>(
+  cells: string[],
+  indexes: number[],
+  parse: (text: string) => Value,
+): Value | undefined {
+  for (const index of indexes) {
+    const cell = cells[index];
+    const value = cell ? parse(cleanCell(cell)) : undefined;
+    if (value) {
+      return value;
+    }
+  }
+  return undefined;
 }
 
 export function createRowReader(
@@ -62,24 +72,19 @@ export function createRowReader(
   const { columns, mapping, fill, dateOrder, encoding } = settings;
   const parseTimestamp = createTimestampParser(dateOrder, timeZone);
   const readConsent = createConsentReader(settings, parseTimestamp);
-  const columnIndexes = new Map(columns.map((name, index) => [name, index]));
-  const mappedColumns = listMappedColumns(mapping);
-  const customFieldColumns = Object.entries(mapping.customFields ?? {});
-
-  const getCell = (cells: string[], column: string) =>
-    cells[columnIndexes.get(column) ?? -1] ?? '';
-  const listValues = (cells: string[], names: string[] = []) =>
-    names.map(name => cleanCell(getCell(cells, name))).filter(Boolean);
-  const readLine = (cells: string[], names?: string[]) =>
-    collapseWhitespace(listValues(cells, names)[0] ?? '');
-  const readMailbox = (cells: string[]) =>
-    listValues(cells, mapping.email).map(parseMailbox).find(Boolean);
+  const findIndexes = (names: string[] = []) =>
+    names.map(name => columns.indexOf(name));
+  const indexes = Object.fromEntries(
+    IMPORT_FIELDS.map(field => [field, findIndexes(mapping[field])]),
+  ) as Record<ImportField, number[]>;
+  const mappedIndexes = findIndexes(listMappedColumns(mapping));
+  const customFieldIndexes = Object.entries(mapping.customFields ?? {}).map(
+    ([name, names]) => [name, findIndexes(names)] as const,
+  );
 
   function findRowDefect(cells: string[]): string | undefined {
     if (
-      mappedColumns.some(name =>
-        getCell(cells, name).includes(REPLACEMENT_CHARACTER),
-      )
+      mappedIndexes.some(index => cells[index]?.includes(REPLACEMENT_CHARACTER))
     ) {
       return `Some text can’t be read as ${ENCODING_LABELS[encoding]}`;
     }
@@ -91,17 +96,17 @@ export function createRowReader(
 
   function readConsentTime(
     cells: string[],
-    { consent, decidingText = '' }: RowConsent,
+    { consent, decidingText }: RowConsent,
   ) {
-    if (consent === 'unknown') {
-      return undefined;
-    }
-    const dateText = listValues(cells, mapping.consentAt).find(
-      text => findValueMeaning(text) !== 'empty',
-    );
-    const columnTime = dateText ? parseTimestamp(dateText) : undefined;
-    const decidingTime = parseTimestamp(decidingText);
-    if (decidingTime.status === 'invalid') {
+    const columnTime = findValue(cells, indexes.consentAt, text => {
+      const time = parseTimestamp(text);
+      const isPlaceholder = !time.instant && findValueMeaning(text) === 'empty';
+      return isPlaceholder ? undefined : time;
+    });
+    const decidingTime = decidingText
+      ? parseTimestamp(decidingText)
+      : undefined;
+    if (!decidingTime || decidingTime.status === 'invalid') {
       return columnTime;
     }
     // Beside an unsubscribe date, the consent date is that of the earlier opt-in.
@@ -110,26 +115,20 @@ export function createRowReader(
       : (columnTime ?? decidingTime);
   }
 
-  function readProfile(cells: string[], displayName: string) {
-    const names = splitFullName(
-      readLine(cells, mapping.fullName) || collapseWhitespace(displayName),
-    );
-    return {
-      firstName: readLine(cells, mapping.firstName) || names.firstName,
-      lastName: readLine(cells, mapping.lastName) || names.lastName,
-      phone:
-        listValues(cells, mapping.phone).map(parsePhone).find(Boolean) ?? null,
-      tags: [
-        ...listValues(cells, mapping.tags).flatMap(parseTags),
-        ...(fill.tags ?? []),
-      ],
-      notes: listValues(cells, mapping.notes).join('\n'),
-      customFields: Object.fromEntries(
-        customFieldColumns
-          .map(([name, sources]) => [name, listValues(cells, sources)[0]])
-          .filter(([, value]) => value),
-      ),
-    };
+  function readTags(cells: string[]): string[] {
+    const tagLists = listValues(cells, indexes.tags).map(parseTags);
+    return ([] as string[]).concat(...tagLists, fill.tags ?? []);
+  }
+
+  function readCustomFields(cells: string[]): CustomFields {
+    const customFields: CustomFields = {};
+    for (const [name, fieldIndexes] of customFieldIndexes) {
+      const value = findValue(cells, fieldIndexes, String);
+      if (value) {
+        customFields[name] = value;
+      }
+    }
+    return customFields;
   }
 
   function readContact(cells: string[]): RowResult {
@@ -137,43 +136,47 @@ export function createRowReader(
     if (defect) {
       return { reason: defect };
     }
-    const mailbox = readMailbox(cells);
+    const mailbox = findValue(cells, indexes.email, parseMailbox);
     if (!mailbox) {
-      const hasText = listValues(cells, mapping.email).length > 0;
+      const hasText = listValues(cells, indexes.email).length > 0;
       return { reason: hasText ? 'Invalid email address' : 'No email address' };
     }
     const rowConsent = readConsent(cells);
-    const { consent, isBounced } = rowConsent;
     const consentSource =
-      listValues(cells, mapping.consentSource)[0] ?? fill.consentSource ?? '';
-    if (consent === 'opted_in' && !consentSource) {
-      return { reason: 'Opted in, but with no consent source' };
-    }
+      findValue(cells, indexes.consentSource, String) ?? fill.consentSource;
     const consentTime = readConsentTime(cells, rowConsent);
-    if (
-      consent === 'opted_in' &&
-      consentTime &&
-      consentTime.status !== 'valid'
-    ) {
-      return { reason: DATE_REASONS[consentTime.status] };
+    if (rowConsent.consent === 'opted_in') {
+      if (!consentSource) {
+        return { reason: 'Opted in, but with no consent source' };
+      }
+      if (consentTime && consentTime.status !== 'valid') {
+        return { reason: DATE_REASONS[consentTime.status] };
+      }
     }
-    const result = validateInput(contactFieldsSchema, {
+
+    const readLine = (field: ImportField) =>
+      findValue(cells, indexes[field], collapseWhitespace);
+    const fullName = readLine('fullName') ?? mailbox.name;
+    const names = fullName ? splitFullName(fullName) : undefined;
+    const contact: ImportedContact = {
       email: mailbox.email,
-      consent,
-      consentSource,
-      ...readProfile(cells, mailbox.name),
-    });
-    if (!result.success) {
-      const errors = Object.entries(result.errors).map(describeFieldError);
-      return { reason: errors.join(' ') };
-    }
-    return {
-      contact: { consentAt: consentTime?.instant, isBounced, ...result.value },
+      firstName: readLine('firstName') ?? names?.firstName ?? '',
+      lastName: readLine('lastName') ?? names?.lastName ?? '',
+      phone: findValue(cells, indexes.phone, parsePhone) ?? null,
+      tags: readTags(cells),
+      notes: listValues(cells, indexes.notes).join('\n'),
+      customFields: readCustomFields(cells),
+      consent: rowConsent.consent,
+      consentSource: consentSource ?? '',
+      consentAt: consentTime?.instant,
+      isBounced: rowConsent.isBounced,
     };
+    const reason = findLimitViolation(contact);
+    return reason ? { reason } : { contact };
   }
 
   return {
-    readEmail: cells => readMailbox(cells)?.email,
+    readEmail: cells => findValue(cells, indexes.email, parseMailbox)?.email,
     readConsent,
     readContact,
   };
