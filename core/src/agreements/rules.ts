@@ -7,6 +7,12 @@ export const OPEN_STATUSES: readonly AgreementStatus[] = [
   'partially_signed',
 ];
 
+export const DELETABLE_STATUSES: readonly AgreementStatus[] = [
+  'draft',
+  'voided',
+  'expired',
+];
+
 /** What a signer entered, by field id: text for a text field and a boolean for a checkbox. */
 export type FieldValues = Record<string, string | boolean>;
 

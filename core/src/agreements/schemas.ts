@@ -31,6 +31,7 @@ export const FIELD_KINDS = [
 
 export const MAX_SIGNER_COUNT = 20;
 export const MAX_FIELD_COUNT = 2000;
+export const MAX_FIELD_LABEL_LENGTH = 100;
 export const DEFAULT_EXPIRY_DAYS = 30;
 
 // Fractions that a client computed from pixels can add up to slightly more than 1.
@@ -58,7 +59,7 @@ const fieldInputSchema = z
     signerId: idSchema,
     kind: z.enum(FIELD_KINDS),
     /** What a text or checkbox field asks for. */
-    label: defineText(100).default(''),
+    label: defineText(MAX_FIELD_LABEL_LENGTH).default(''),
     /** Applies to text and checkbox fields. The other kinds are always filled in. */
     isRequired: z.boolean().default(false),
   })

@@ -53,7 +53,7 @@ export const submissionSchema = z.object({
   timeZone: timeZoneSchema.optional(),
 });
 
-export const refusalSchema = z.object({
+const refusalSchema = z.object({
   reason: defineRequiredText(MAX_DECLINE_REASON_LENGTH),
 });
 

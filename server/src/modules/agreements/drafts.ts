@@ -1,8 +1,8 @@
 import {
   DEFAULT_EXPIRY_DAYS,
+  DELETABLE_STATUSES,
   findLayoutErrors,
   type AgreementContent,
-  type AgreementStatus,
   type SignerIdentity,
 } from '@worksprig/core/agreements';
 import { foldText } from '@worksprig/core/common';
@@ -26,8 +26,6 @@ import { agreements, signers, type AgreementRecord } from './tables';
 
 type NewAgreement = Partial<AgreementContent> &
   Pick<AgreementContent, 'title' | 'fileRef'> & { id?: string };
-
-const DELETABLE_STATUSES: AgreementStatus[] = ['draft', 'voided', 'expired'];
 
 const DEFAULT_CONTENT = {
   message: '',

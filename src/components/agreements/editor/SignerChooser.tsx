@@ -1,0 +1,38 @@
+import { View } from 'react-native';
+import type { DraftSigner } from '../../../hooks/agreements/useDraftForm';
+import { PillRow, Text, Touchable } from '../../ui';
+import { SignerNumber } from './SignerNumber';
+
+interface SignerChooserProps {
+  signers: DraftSigner[];
+  selectedId: string;
+  onSelect(signerId: string): void;
+}
+
+export function SignerChooser({
+  signers,
+  selectedId,
+  onSelect,
+}: SignerChooserProps) {
+  return (
+    <View role="radiogroup" aria-label="Signer">
+      <PillRow>
+        {signers.map(({ id, name }, index) => (
+          <Touchable
+            key={id}
+            role="radio"
+            aria-label={name}
+            aria-checked={id === selectedId}
+            onPress={() => onSelect(id)}
+            className={`min-h-11 max-w-56 flex-row items-center gap-2 rounded-full border-2 pl-1.5 pr-3 ${id === selectedId ? 'border-ink bg-page' : 'border-transparent bg-raised'}`}
+          >
+            <SignerNumber index={index} />
+            <Text variant="label" numberOfLines={1} className="shrink">
+              {name}
+            </Text>
+          </Touchable>
+        ))}
+      </PillRow>
+    </View>
+  );
+}
