@@ -118,6 +118,7 @@ export const ICON_PATHS: Record<IconName, string> = {
   'open-in-new': icons.mdiOpenInNew,
   'palette-outline': icons.mdiPaletteOutline,
   pause: icons.mdiPause,
+  'pause-circle': icons.mdiPauseCircle,
   'pencil-outline': icons.mdiPencilOutline,
   'phone-outline': icons.mdiPhoneOutline,
   'play-outline': icons.mdiPlayOutline,

@@ -116,6 +116,7 @@ export type IconName =
   | 'open-in-new'
   | 'palette-outline'
   | 'pause'
+  | 'pause-circle'
   | 'pencil-outline'
   | 'phone-outline'
   | 'play-outline'
