@@ -19,7 +19,7 @@ const GREEK_AND_CYRILLIC_RANGES: CodePointRange[] = [
 ];
 const ARABIC_RANGES: CodePointRange[] = [[0x60c, 0x6d3]];
 
-const TATWEEL = '\u0640';
+const JOINER = '\u200D';
 const ARABIC_LETTER_PATTERN = /[\u0622-\u064A\u0671-\u06D3]/;
 // Letters, such as alef and dal, that never join the letter after them.
 const RIGHT_JOINING_PATTERN =
@@ -41,14 +41,14 @@ function listCharacters(ranges: CodePointRange[]): string[] {
   );
 }
 
-/** The strings whose widths `fontMetrics.json` lists, in order. A tatweel marks a side on which an Arabic letter joins. */
+/** The strings whose widths `fontMetrics.json` lists, in order. A zero-width joiner marks a side on which an Arabic letter joins. */
 export function listMetricKeys(fontName: FontName): string[] {
   const scriptKeys = fontName.startsWith('NotoSansArabic')
     ? listCharacters(ARABIC_RANGES).flatMap(letter => [
         letter,
-        letter + TATWEEL,
-        TATWEEL + letter,
-        TATWEEL + letter + TATWEEL,
+        letter + JOINER,
+        JOINER + letter,
+        JOINER + letter + JOINER,
       ])
     : listCharacters(GREEK_AND_CYRILLIC_RANGES);
   return [...listCharacters(LATIN_RANGES), ...scriptKeys];
@@ -74,7 +74,7 @@ function getJoinMarker(previous = '', next = ''): string {
     ARABIC_LETTER_PATTERN.test(previous) &&
     !RIGHT_JOINING_PATTERN.test(previous) &&
     ARABIC_LETTER_PATTERN.test(next);
-  return isJoined ? TATWEEL : '';
+  return isJoined ? JOINER : '';
 }
 
 function estimateWidth(character: string): number {

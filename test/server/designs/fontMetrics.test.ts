@@ -21,10 +21,8 @@ const FONT_NAMES = [
 ];
 
 function measureMetricKey(key, fontName) {
-  const style = { fontName, fontSize: METRIC_UNITS_PER_EM };
-  const tatweelCount = key.length - 1;
   return Math.round(
-    measureLine(key, style) - measureLine('\u0640'.repeat(tatweelCount), style),
+    measureLine(key, { fontName, fontSize: METRIC_UNITS_PER_EM }),
   );
 }
 
@@ -57,7 +55,7 @@ test.for([
   ['خبز طازج كل صباح يوم السبت', 'NotoSansArabic-Regular'],
   ['每周六早上的新鲜面包', 'Inter-Regular'],
 ])(
-  'the table measures "%s" in %s within 4%% of its shaped width',
+  'the table measures "%s" in %s within 4 percent of its shaped width',
   ([text, fontName]) => {
     const ratio =
       measureText(text, fontName, 48) /

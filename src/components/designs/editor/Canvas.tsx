@@ -7,7 +7,7 @@ import { useCanvasGesture } from '../../../hooks/designs/useCanvasGesture';
 import type { DesignEditor } from '../../../hooks/designs/useDesignEditor';
 import { useViewport } from '../../../hooks/designs/useViewport';
 import { useThemeColors } from '../../../theme/useThemeColors';
-import { IconButton } from '../../ui';
+import { Badge, IconButton } from '../../ui';
 import { SlideScene } from '../scene/SlideScene';
 import { SelectionOverlay, SnapGuides } from './SelectionOverlay';
 
@@ -31,6 +31,8 @@ function CanvasSurface({ editor, area }: { editor: DesignEditor; area: Size }) {
           aria-label={`Canvas, slide ${editor.slideIndex + 1}`}
           collapsable={false}
           className="flex-1"
+          // Otherwise a browser follows the tap with a click, which would close a sheet that the tap opened.
+          onTouchEnd={event => event.preventDefault()}
         >
           <View className="pointer-events-none web:[text-rendering:geometricPrecision]">
             <Svg width={area.width} height={area.height}>
@@ -80,6 +82,11 @@ function CanvasSurface({ editor, area }: { editor: DesignEditor; area: Size }) {
           </View>
         </View>
       </GestureDetector>
+      {editor.isCropping && (
+        <View className="pointer-events-none absolute inset-x-2 top-2 items-center">
+          <Badge status="info" label="Drag the picture, or a side to trim it" />
+        </View>
+      )}
       {isZoomed && (
         <View className="absolute bottom-3 right-3">
           <IconButton

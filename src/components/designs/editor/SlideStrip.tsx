@@ -1,9 +1,9 @@
 import type { Size, Slide } from '@worksprig/core/designs';
-import { memo, useEffect, useRef } from 'react';
+import { memo, useEffect, useRef, useState } from 'react';
 import { View, type FlatList } from 'react-native';
 import ReorderableList from 'react-native-reorderable-list';
 import type { DesignEditor } from '../../../hooks/designs/useDesignEditor';
-import { ActionMenu, IconButton, Text, Touchable } from '../../ui';
+import { ActionSheet, Icon, Pill, Text, Touchable } from '../../ui';
 import { SlidePicture } from '../scene/SlidePicture';
 import { DragHandle } from './DragHandle';
 
@@ -80,9 +80,15 @@ const MemoizedSlideThumbnail = memo(SlideThumbnail);
 
 export function SlideStrip({ editor }: { editor: DesignEditor }) {
   const { slides, slide, slideIndex, slideSize, dispatch, addSlide } = editor;
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
   const list = useRef<FlatList<Slide>>(null);
   const moveSlide = (fromIndex: number, toIndex: number) =>
     dispatch({ type: 'reorderSlide', fromIndex, toIndex });
+
+  function appendSlide() {
+    dispatch({ type: 'selectSlide', slideIndex: slides.length - 1 });
+    addSlide([]);
+  }
 
   useEffect(() => {
     const itemWidth = getThumbnailArea(slideSize).width + THUMBNAIL_SPACING;
@@ -110,37 +116,54 @@ export function SlideStrip({ editor }: { editor: DesignEditor }) {
               dispatch={dispatch}
             />
           )}
+          ListFooterComponent={
+            <Touchable
+              aria-label="Add slide"
+              className="m-1 h-12 w-12 items-center justify-center rounded-lg border border-line bg-surface"
+              onPress={appendSlide}
+            >
+              <Icon name="plus" />
+            </Touchable>
+          }
           onReorder={({ from, to }) => moveSlide(from, to)}
         />
       </View>
-      <IconButton icon="plus" label="Add slide" onPress={() => addSlide([])} />
-      <ActionMenu
-        label="Slide actions"
-        title={`Slide ${slideIndex + 1}`}
-        actions={[
-          {
-            label: 'Duplicate slide',
-            icon: 'content-copy',
-            onPress: () => addSlide(slide.layers),
-          },
-          slideIndex > 0 && {
-            label: 'Move earlier',
-            icon: 'chevron-left',
-            onPress: () => moveSlide(slideIndex, slideIndex - 1),
-          },
-          slideIndex < slides.length - 1 && {
-            label: 'Move later',
-            icon: 'chevron-right',
-            onPress: () => moveSlide(slideIndex, slideIndex + 1),
-          },
-          slides.length > 1 && {
-            label: 'Delete slide',
-            icon: 'trash-can-outline',
-            isDestructive: true,
-            onPress: editor.deleteSlide,
-          },
-        ]}
+      <Pill
+        label="Slide"
+        accessibilityLabel="Slide actions"
+        trailingIcon="chevron-down"
+        onPress={() => setIsMenuOpen(true)}
       />
+      {isMenuOpen && (
+        <ActionSheet
+          onClose={() => setIsMenuOpen(false)}
+          title={`Slide ${slideIndex + 1}`}
+          actions={[
+            { label: 'New slide', icon: 'plus', onPress: () => addSlide([]) },
+            {
+              label: 'Duplicate slide',
+              icon: 'content-copy',
+              onPress: () => addSlide(slide.layers),
+            },
+            slideIndex > 0 && {
+              label: 'Move earlier',
+              icon: 'chevron-left',
+              onPress: () => moveSlide(slideIndex, slideIndex - 1),
+            },
+            slideIndex < slides.length - 1 && {
+              label: 'Move later',
+              icon: 'chevron-right',
+              onPress: () => moveSlide(slideIndex, slideIndex + 1),
+            },
+            slides.length > 1 && {
+              label: 'Delete slide',
+              icon: 'trash-can-outline',
+              isDestructive: true,
+              onPress: editor.deleteSlide,
+            },
+          ]}
+        />
+      )}
     </View>
   );
 }

@@ -3,7 +3,10 @@ import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../../ui';
 import { ColorSheet, type ColorChoiceProps } from './ColorSheet';
 
-export function ColorControl(props: ColorChoiceProps) {
+export function ColorControl({
+  hidesLabel,
+  ...props
+}: ColorChoiceProps & { hidesLabel?: boolean }) {
   const { label, value } = props;
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -11,9 +14,13 @@ export function ColorControl(props: ColorChoiceProps) {
       <Touchable
         aria-label={label}
         onPress={() => setIsOpen(true)}
-        className="min-h-11 flex-row items-center justify-between gap-2 rounded-full bg-raised pl-4 pr-2"
+        className="min-h-11 flex-row items-center justify-between gap-2 rounded-full bg-raised px-2"
       >
-        <Text variant="label">{label}</Text>
+        {!hidesLabel && (
+          <Text variant="label" className="pl-2">
+            {label}
+          </Text>
+        )}
         {value ? (
           <View
             className="h-7 w-7 rounded-full border border-neutral"

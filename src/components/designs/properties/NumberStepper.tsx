@@ -14,6 +14,7 @@ interface NumberStepperProps {
   step: number;
   /** Shows `value`, a fraction, multiplied by 100. */
   isPercentage?: boolean;
+  hidesLabel?: boolean;
   onChange(value: number): void;
 }
 
@@ -23,6 +24,7 @@ export function NumberStepper({
   range,
   step,
   isPercentage,
+  hidesLabel,
   onChange,
 }: NumberStepperProps) {
   // What the user is typing, which may not be a valid number yet.
@@ -43,10 +45,12 @@ export function NumberStepper({
   }
 
   return (
-    <View className="flex-row items-center rounded-full bg-raised pl-4">
-      <Text variant="label" className="grow">
-        {isPercentage ? `${label} %` : label}
-      </Text>
+    <View className="flex-row items-center rounded-full bg-raised">
+      {!hidesLabel && (
+        <Text variant="label" className="grow pl-4">
+          {isPercentage ? `${label} %` : label}
+        </Text>
+      )}
       <IconButton
         icon="minus"
         label={`Decrease ${label.toLowerCase()}`}

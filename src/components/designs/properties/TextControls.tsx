@@ -8,6 +8,7 @@ import {
 } from '@worksprig/core/designs';
 import { useState } from 'react';
 import { Text as NativeText, View } from 'react-native';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { Icon, IconButton, Pill, RowGroup, Sheet, Touchable } from '../../ui';
 import { ColorControl } from './ColorControl';
 import type { LayerControlsProps } from './controlProps';
@@ -66,6 +67,7 @@ function FontControl({
 }
 
 export function TextControls({ editor, layer }: LayerControlsProps<TextLayer>) {
+  const isWide = useIsWide();
   const { props } = layer;
   const isBold = props.fontWeight === 'bold';
   const setProps = (changes: Partial<TextLayer['props']>) =>
@@ -82,12 +84,14 @@ export function TextControls({ editor, layer }: LayerControlsProps<TextLayer>) {
       </View>
       <ColorControl
         label="Colour"
+        hidesLabel={!isWide}
         editor={editor}
         value={props.color}
         onChange={color => setProps({ color })}
       />
       <NumberStepper
         label="Size"
+        hidesLabel={!isWide}
         value={props.fontSize}
         range={LAYER_RANGES.fontSize}
         step={4}
