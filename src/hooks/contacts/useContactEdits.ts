@@ -11,7 +11,7 @@ import { useEditQueue } from '../useEditQueue';
 
 /** Contact writes, which go through the offline queue. */
 export function useContactEdits() {
-  const { submit } = useEditQueue();
+  const { submit, getState, discardEdits } = useEditQueue();
   return {
     addContact(fields: ContactFields) {
       const id = generateId();
@@ -31,8 +31,16 @@ export function useContactEdits() {
         label: `Edit ${getContactName(contact)}`,
       });
     },
-    removeContact(contact: Contact) {
+    async removeContact(contact: Contact) {
       const { id } = contact;
+      // A parked edit would block the deletion.
+      if (
+        getState().pendingEdits.some(
+          edit => edit.recordId === id && edit.problem,
+        )
+      ) {
+        await discardEdits(edit => edit.recordId === id);
+      }
       return submit({
         operation: deleteContact,
         input: { id },

@@ -68,3 +68,21 @@ test('a segment of any rule saves a custom field rule and a date rule', async ()
     },
   ]);
 });
+
+test.each([
+  ['one campaign', id, id],
+  ['any campaign', '', undefined],
+])(
+  'an activity rule saves %s',
+  async (_description, pickedValue, expectedValue) => {
+    const app = await renderSegmentWithRule();
+    await pickOption('Rule 1 field', 'opened');
+    await pickOption('Rule 1 value', pickedValue);
+
+    await pressButton('Save');
+
+    expect(app.getInputs('segments_create')[0].rules).toEqual([
+      { field: 'opened', op: 'has', value: expectedValue },
+    ]);
+  },
+);

@@ -5,17 +5,15 @@ import {
   within,
 } from '@testing-library/react-native';
 import { ApiError } from '@worksprig/core/client';
-import {
-  FIXTURE_CONTACT,
-  FIXTURE_USER,
-  FIXTURE_WORKSPACE,
-} from '../../../dev/app/fixtures';
+import { FIXTURE_CONTACT } from '../../../dev/app/fixtures';
+import { countEdits } from '../../../src/repositories/editRepository';
 import { enterText, pressButton, renderApp } from '../support/renderApp';
 import {
   buildCreateEdit,
   buildUpdateEdit,
   createServerFake,
   enqueueEdits,
+  FIXTURE_SCOPE,
   startScope,
 } from './testScope';
 
@@ -37,10 +35,8 @@ function rejectTakenEmail(input) {
 
 async function renderWithQueuedEdits(path, options) {
   const scope = startScope(createServerFake(), {
+    ...FIXTURE_SCOPE,
     isConnected: false,
-    serverUrl: 'https://fixtures.example',
-    userId: FIXTURE_USER.id,
-    workspaceId: FIXTURE_WORKSPACE.id,
   });
   await enqueueEdits(scope, [
     buildCreateEdit(id, { email }),
@@ -109,4 +105,15 @@ test('discarding a rejected create also discards the edits that depend on it', a
     await screen.findByRole('heading', { name: 'All changes synced' }),
   ).toBeOnTheScreen();
   expect(app.getInputs('contacts_update')).toEqual([]);
+});
+
+test('deleting a contact drops its parked edits', async () => {
+  await renderWithQueuedEdits(`contacts/${id}`);
+  await screen.findByText(/1 change couldn’t sync/);
+
+  await pressButton('More actions');
+  await pressButton('Delete');
+  await pressButton('Delete');
+
+  await waitFor(async () => expect(await countEdits()).toBe(0));
 });

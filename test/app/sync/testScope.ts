@@ -1,8 +1,16 @@
 import { onlineManager } from '@tanstack/react-query';
 import { ApiError } from '@worksprig/core/client';
 import { createContact, updateContact } from '@worksprig/core/contacts';
+import { FIXTURE_USER, FIXTURE_WORKSPACE } from '../../../dev/app/fixtures';
 import { createDataScope } from '../../../src/sync/dataScope';
 import { createDeviceFakes } from '../support/deviceFakes';
+
+/** The storage scope that `renderApp` uses. */
+export const FIXTURE_SCOPE = {
+  serverUrl: 'https://fixtures.example',
+  userId: FIXTURE_USER.id,
+  workspaceId: FIXTURE_WORKSPACE.id,
+};
 
 const stopFunctions = [];
 

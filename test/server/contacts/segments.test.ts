@@ -1,4 +1,5 @@
 import {
+  ACTIVITY_RULE_FIELDS,
   countSegment,
   createSegment,
   listContacts,
@@ -152,3 +153,13 @@ test('a rule without a value is refused by its field', async () => {
 
   expect(Object.keys(body.errors)).toEqual(['rules.0.value']);
 });
+
+test.for(ACTIVITY_RULE_FIELDS)(
+  'contacts without activity match only the negated %s rule',
+  async field => {
+    expect(await listSegmentNames({ rules: [{ field, op: 'has' }] })).toBe('');
+    expect(await listSegmentNames({ rules: [{ field, op: 'lacks' }] })).toBe(
+      'ABC',
+    );
+  },
+);

@@ -12,12 +12,22 @@ const BATCH_SIZE = 500;
 // Apostrophes before the sign are matched too, so that an import can always remove exactly one.
 const FORMULA_PATTERN = /^'*[=+\-@]/;
 
+const PLAIN_TAG_PATTERN = /^[\p{L}\p{N} _-]+$/u;
+
+/** Quotes the tags when one holds punctuation, which an import could read as a separator. */
+function formatTags(tags: string[]): string {
+  const needsQuotes = tags.some(tag => !PLAIN_TAG_PATTERN.test(tag));
+  return needsQuotes
+    ? stringify([tags], { quoted: true, eof: false })
+    : tags.join(', ');
+}
+
 const COLUMNS: Record<string, (contact: ContactRow) => string> = {
   email: contact => contact.email,
   firstName: contact => contact.firstName,
   lastName: contact => contact.lastName,
   phone: contact => contact.phone ?? '',
-  tags: contact => contact.tags.join(', '),
+  tags: contact => formatTags(contact.tags),
   notes: contact => contact.notes,
   consent: contact => contact.consent,
   consentSource: contact => contact.consentSource,

@@ -54,9 +54,13 @@ export async function countContacts(
 }
 
 export async function listContactTags(context: WorkspaceContext) {
+  // Contacts share few distinct tag lists, so grouping first leaves few arrays to unnest.
   const { rows } = await context.db.execute<{ tag: string; count: number }>(sql`
-    select tag, count(*)::int as count
-    from (select unnest(${contacts.tags}) as tag from ${contacts} where ${matchWorkspace(context, contacts)}) as tags
+    select tag, sum(contact_count)::int as count
+    from (
+      select ${contacts.tags}, count(*) as contact_count
+      from ${contacts} where ${matchWorkspace(context, contacts)} group by ${contacts.tags}
+    ) as tag_lists, unnest(tag_lists.tags) as tag
     group by tag order by count desc, tag limit 1000`);
   return { items: rows };
 }
@@ -67,8 +71,10 @@ export async function listCustomFieldNames(
   condition = matchWorkspace(context, contacts),
 ): Promise<string[]> {
   const { rows } = await context.db.execute<{ name: string }>(sql`
-    select distinct jsonb_object_keys(${contacts.customFields}) as name
-    from ${contacts} where ${condition} and ${contacts.customFields} <> '{}'`);
+    select name from (
+      select jsonb_object_keys(${contacts.customFields}) as name
+      from ${contacts} where ${condition} and ${contacts.customFields} <> '{}'
+    ) as field_names group by name`);
   return rows
     .map(row => row.name)
     .sort((first, second) => first.localeCompare(second));

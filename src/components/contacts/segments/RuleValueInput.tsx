@@ -1,7 +1,10 @@
+import { listCampaigns } from '@worksprig/core/campaigns';
+import { LIMITS } from '@worksprig/core/common';
 import { CONSENT_LABELS, type SegmentRule } from '@worksprig/core/contacts';
 import dayjs from 'dayjs';
 import { useServices } from '../../../context/ServicesContext';
 import { useTags } from '../../../hooks/contacts/useContacts';
+import { useOperationQuery } from '../../../hooks/useOperationQuery';
 import { formatIsoDate } from '../../../utils/dates';
 import { buildOptions, Input } from '../../ui';
 
@@ -41,6 +44,28 @@ function TagPicker({ label, value, onChange }: ValueProps) {
   );
 }
 
+function CampaignPicker({ label, value, onChange }: ValueProps) {
+  const { OptionPicker } = useServices();
+  const campaigns =
+    useOperationQuery(listCampaigns, { status: 'sent', limit: LIMITS.pageSize })
+      .data?.items ?? [];
+  const options = [
+    { value: '', label: 'Any campaign' },
+    ...campaigns.map(({ id, subject }) => ({ value: id, label: subject })),
+  ];
+  if (!options.some(option => option.value === value)) {
+    options.push({ value, label: 'An earlier campaign' });
+  }
+  return (
+    <OptionPicker
+      label={label}
+      options={options}
+      value={value}
+      onChange={id => onChange(id || undefined)}
+    />
+  );
+}
+
 export function RuleValueInput({
   rule,
   label,
@@ -66,6 +91,7 @@ export function RuleValueInput({
       );
     case 'opened':
     case 'clicked':
+      return <CampaignPicker {...valueProps} />;
     case 'booked':
     case 'signed':
       return null;
