@@ -10,6 +10,9 @@ const CONSENT_HINTS: Record<Consent, string> = {
     'Everyone in the file is unsubscribed, and only they can opt in again.',
 };
 
+const COLUMN_HINT =
+  'The file’s consent column decides first. Choose Opted in only if everyone else agreed to get your emails.';
+
 const DATE_ORDER_LABELS: Record<DateOrder, string> = {
   day_first: 'Day first',
   month_first: 'Month first',
@@ -24,6 +27,7 @@ export function ImportConsentFields({
   settings: { mapping, fill },
   ambiguousDate,
 }: ImportConsentFieldsProps) {
+  const { consent = 'unknown' } = fill;
   return (
     <>
       <TextField
@@ -38,10 +42,12 @@ export function ImportConsentFields({
       />
       <SegmentedField
         name="fill.consent"
-        label={
-          mapping.consent ? 'Consent where the file gives none' : 'Consent'
+        label="Consent"
+        hint={
+          mapping.consent && consent !== 'unsubscribed'
+            ? COLUMN_HINT
+            : CONSENT_HINTS[consent]
         }
-        hint={CONSENT_HINTS[fill.consent ?? 'unknown']}
         options={buildOptions(CONSENT_LABELS)}
       />
       {ambiguousDate ? (

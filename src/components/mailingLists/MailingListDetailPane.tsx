@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { createCampaign } from '@worksprig/core/campaigns';
 import { formatNumber } from '@worksprig/core/common';
 import type { MailingList } from '@worksprig/core/mailingLists';
 import {
   useDeleteMailingList,
   useMailingList,
+  useWriteListCampaign,
 } from '../../hooks/mailingLists/useMailingLists';
 import {
   Card,
@@ -12,6 +14,7 @@ import {
   IconButton,
   LinkCard,
   Notice,
+  OnlineButton,
   Page,
   QueryView,
   Row,
@@ -51,10 +54,20 @@ function MailingListDetail({
 }) {
   const navigation = useNavigation();
   const deleteList = useDeleteMailingList(list, onClose);
+  const writeCampaign = useWriteListCampaign(list);
 
   return (
     <Page
       title={list.name}
+      footer={
+        <OnlineButton
+          operation={createCampaign}
+          label="Write a campaign"
+          icon="email-outline"
+          isLoading={writeCampaign.isPending}
+          onPress={writeCampaign.run}
+        />
+      }
       actions={
         <>
           <IconButton

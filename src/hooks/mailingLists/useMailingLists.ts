@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { createCampaign } from '@worksprig/core/campaigns';
 import { listContacts } from '@worksprig/core/contacts';
 import {
   deleteMailingList,
@@ -36,6 +38,16 @@ export function useOpenListSegment({ id }: MailingList) {
   return useAction(async () => {
     const segment = await call(ensureMailingListSegment, { id });
     openLink({ type: 'segment', id: segment.id });
+  });
+}
+
+export function useWriteListCampaign({ id }: MailingList) {
+  const navigation = useNavigation();
+  const call = useApiCall();
+  return useAction(async () => {
+    const segment = await call(ensureMailingListSegment, { id });
+    const campaign = await call(createCampaign, { segmentId: segment.id });
+    navigation.navigate('CampaignEditor', { id: campaign.id });
   });
 }
 

@@ -260,14 +260,21 @@ describe('consent', () => {
     expect((await readContacts(owner))[0].consent).toBe('unsubscribed');
   });
 
-  test('a withdrawal applies although its column is not mapped', async () => {
-    await importCsv(`email,unsubscribed\n${email},yes`, {
-      mapping: { email: ['email'] },
-      fill: OPTED_IN_FILL,
-    });
+  test.for([
+    ['unsubscribed', 'yes'],
+    ['subscribed', 'false'],
+    ['Einwilligung', 'abgemeldet'],
+  ])(
+    'the withdrawal %s: %s applies although its column is not mapped',
+    async ([header, value]) => {
+      await importCsv(`email,${header}\n${email},${value}`, {
+        mapping: { email: ['email'] },
+        fill: OPTED_IN_FILL,
+      });
 
-    expect((await readContacts(owner))[0].consent).toBe('unsubscribed');
-  });
+      expect((await readContacts(owner))[0].consent).toBe('unsubscribed');
+    },
+  );
 
   test('a withdrawal applies although its row is skipped', async () => {
     await createSampleContact(owner, { email, ...OPTED_IN });

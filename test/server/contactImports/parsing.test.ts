@@ -4,6 +4,7 @@ import { describe, expect, test } from 'vitest';
 import { createAddressSet } from '../../../server/src/modules/contactImports/addressSet';
 import {
   inspectText,
+  LEADING_ROW_COUNT,
   readRows,
 } from '../../../server/src/modules/contactImports/parsing/csvFile';
 import {
@@ -90,6 +91,12 @@ describe('layout', () => {
     const { columns } = await readTable(',email,Tag,Tag,\n1,a@b.co,x,y,');
 
     expect(columns).toEqual(['Column 1', 'email', 'Tag', 'Tag (2)']);
+  });
+
+  test('takes no data row for the header', async () => {
+    const { rows } = await readTable('a@b.co,Post\nc@d.co,Post\n,Email');
+
+    expect(rows).toHaveLength(3);
   });
 
   test('numbers rows as a spreadsheet does', async () => {
@@ -218,6 +225,14 @@ describe('consent', () => {
       expect(row.consent).toBe(expected);
     },
   );
+});
+
+test('a consent column that is empty in the leading rows is still suggested', () => {
+  const rows = Array(LEADING_ROW_COUNT).fill({ cells: ['a@b.co', ''] });
+
+  const { mapping } = suggestMapping(['email', 'consent'], rows, []);
+
+  expect(mapping.consent).toEqual(['consent']);
 });
 
 describe('dates', () => {

@@ -1,11 +1,8 @@
 import type { WorkspaceContext } from '../../platform/context';
 import { NotFoundError } from '../../platform/errors';
 import { getFile, streamFile } from '../files';
-import { readRows, type CsvRow } from './parsing/csvFile';
+import { LEADING_ROW_COUNT, readRows, type CsvRow } from './parsing/csvFile';
 import type { ContactImportRow } from './tables';
-
-/** The number of rows on which the suggested mapping, the date order and the preview are based. */
-export const LEADING_ROW_COUNT = 500;
 
 type RowSource = Pick<ContactImportRow, 'fileId' | 'encoding' | 'layout'>;
 

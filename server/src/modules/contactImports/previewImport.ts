@@ -4,9 +4,12 @@ import {
 } from '@worksprig/core/contactImports';
 import type { WorkspaceContext } from '../../platform/context';
 import { scanRows, splitIntoBatches } from './batches';
-import { LEADING_ROW_COUNT } from './importRows';
 import { collapseWhitespace, truncateText } from './parsing/cells';
-import { listColumnValues, type CsvRow } from './parsing/csvFile';
+import {
+  LEADING_ROW_COUNT,
+  listColumnValues,
+  type CsvRow,
+} from './parsing/csvFile';
 import { createRowReader } from './parsing/rowReader';
 import { planBatch } from './planBatch';
 import { resolveDraft, type SettingsInput } from './resolveDraft';

@@ -34,7 +34,7 @@ const MEANINGS = new Map(
 const CHECK_MARK_PATTERN = /^[✓✔☑✅]/;
 // "Unsubscribed on 3 March", "Opted out by phone".
 const WITHDRAWAL_PHRASE_PATTERN = /^(unsubscribed|optedout|abgemeldet)/;
-const CHANNEL_LIST_PATTERN = /^\[.*(sms|whatsapp|push).*\]$/i;
+const CHANNEL_LIST_PATTERN = /^\[.*(sms|whatsapp|push)/i;
 
 /** Undefined for text that is none of the known spellings. */
 export function findValueMeaning(text: string): ValueMeaning | undefined {

@@ -11,6 +11,9 @@ import { CSV_OPTIONS, type TableLayout } from './layout';
 const SLICE_BYTES = 8 * 1024;
 const LEADING_TEXT_LENGTH = 64 * 1024;
 
+/** The number of rows on which the suggested mapping, the date order and the preview are based. */
+export const LEADING_ROW_COUNT = 500;
+
 export interface CsvRow {
   /** As a spreadsheet numbers it, counting the header and any title rows. */
   rowNumber: number;

@@ -77,14 +77,20 @@ function inspectRows(text: string, delimiter: string): InspectedRow[] {
 }
 
 function findHeaderRow(rows: InspectedRow[]): InspectedRow | undefined {
-  const knownHeaderRow = findMaximum(rows, row => row.headerScore);
+  const listRowsAbove = (row: InspectedRow | undefined) =>
+    row ? rows.slice(0, rows.indexOf(row)) : rows;
+  const [dataRow, secondDataRow] = rows.filter(row => row.hasAddress);
+  // A title may name who exported the file, so one address can precede the header.
+  const knownHeaderRow = findMaximum(
+    listRowsAbove(secondDataRow),
+    row => row.headerScore,
+  );
   if (knownHeaderRow?.headerScore) {
     return knownHeaderRow;
   }
   // With unknown names, the header is the fullest row above the data. A title fills far fewer cells.
-  const dataRow = rows.find(row => row.hasAddress);
   const fullestRow = findMaximum(
-    dataRow ? rows.slice(0, rows.indexOf(dataRow)) : rows,
+    listRowsAbove(dataRow),
     row => row.filledCount,
   );
   return fullestRow && fullestRow.filledCount * 2 > (dataRow?.filledCount ?? 0)

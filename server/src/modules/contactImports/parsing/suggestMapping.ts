@@ -4,7 +4,7 @@ import {
 } from '@worksprig/core/contactImports';
 import { normalizeKeyword, parseMailbox } from './cells';
 import { findValueMeaning } from './consentValues';
-import { listColumnValues, type CsvRow } from './csvFile';
+import { LEADING_ROW_COUNT, listColumnValues, type CsvRow } from './csvFile';
 import { classifyHeader, type HeaderKind } from './headers';
 
 const INTERNATIONAL_PHONE_PATTERN = /^\+\d[\d ().-]{6,20}$/;
@@ -106,8 +106,10 @@ export function suggestMapping(
     notes: select('notes'),
     consent: [
       ...select('optOut', 'status'),
-      // An unused opt-in column would override the choice for the file with "unknown".
-      ...select('subscription', 'optIn').filter(({ values }) => values.length),
+      // A column known to be empty would only override the choice for the file with "unknown".
+      ...select('subscription', 'optIn').filter(
+        ({ values }) => values.length > 0 || rows.length === LEADING_ROW_COUNT,
+      ),
     ],
     consentAt: select('consentAt'),
     consentSource: select('consentSource'),
@@ -130,6 +132,8 @@ export function suggestMapping(
   }
   return {
     mapping,
-    suppressionColumns: listNames(select('optOut', 'status', 'bounced')),
+    suppressionColumns: listNames(
+      select('optOut', 'status', 'subscription', 'optIn', 'bounced'),
+    ),
   };
 }
