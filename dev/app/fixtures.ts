@@ -2,6 +2,7 @@ import type { User } from '@worksprig/core/accounts';
 import type { Contact } from '@worksprig/core/contacts';
 import type { Workspace } from '@worksprig/core/workspaces';
 import type { AuthClient } from '../../src/api/clients';
+import { CAMPAIGN_FIXTURES } from './campaignFixtures';
 import type { Fixtures } from './fixtureClient';
 import { TEAM_FIXTURES } from './teamFixtures';
 
@@ -50,6 +51,7 @@ export function buildFixturePage<Item>(...items: Item[]) {
 }
 
 export const FIXTURES: Fixtures = {
+  ...CAMPAIGN_FIXTURES,
   health_get: { status: 'ok', queueAgeSeconds: 0 },
   me_get: FIXTURE_USER,
   workspaces_list: buildFixturePage(FIXTURE_WORKSPACE),

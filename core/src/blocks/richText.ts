@@ -23,18 +23,28 @@ interface InlineRule {
 
 export const LIST_MARKER_PATTERN = /^(?:[-*]|(\d{1,3})\.) +/;
 
-const STYLE_RULES: InlineRule[] = [
-  {
-    pattern: /\*\*(?=\S)(.{1,2000}?)(?<=\S)\*\*(?!\*)/,
-    createNode: text => ({ type: 'bold', children: parseInline(text) }),
-  },
-  ...[
-    /(?<![\p{L}\p{N}_])_(?=[^\s_])(.{1,2000}?)(?<=[^\s_])_(?![\p{L}\p{N}_])/u,
-    /(?<![\p{L}\p{N}*])\*(?=\S)([^*]{1,2000})(?<=\S)\*(?![\p{L}\p{N}*])/u,
-  ].map((pattern): InlineRule => ({
+function defineStyleRule(type: 'bold' | 'italic', pattern: RegExp): InlineRule {
+  return {
     pattern,
-    createNode: text => ({ type: 'italic', children: parseInline(text) }),
-  })),
+    createNode: text => ({ type, children: parseInline(text) }),
+  };
+}
+
+// Each pattern stops at the next marker of its own kind, which keeps parsing linear.
+// A single marker inside a word, as in snake_case or 2*3, is text.
+const STYLE_RULES = [
+  defineStyleRule(
+    'bold',
+    /\*\*(?=\S)(\*?[^*]+(?:\*[^*]+)*\*?)(?<=\S)\*\*(?!\*)/,
+  ),
+  defineStyleRule(
+    'italic',
+    /(?<![\p{L}\p{N}_])_(?=\S)([^_]+(?:(?<=\w)_[^_]+)*?)(?<=\S)_(?![\p{L}\p{N}_])/u,
+  ),
+  defineStyleRule(
+    'italic',
+    /(?<![\p{L}\p{N}*])\*(?=\S)([^*]+)(?<=\S)\*(?![\p{L}\p{N}*])/u,
+  ),
 ];
 
 const LINK_RULES: InlineRule[] = [

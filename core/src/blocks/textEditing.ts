@@ -47,6 +47,12 @@ export function insertText(
   return { text, start: end, end };
 }
 
+function trimSelection(selection: TextSelection): TextSelection {
+  const selectedText = getSelectedText(selection).trimStart();
+  const start = selection.end - selectedText.length;
+  return { ...selection, start, end: start + selectedText.trimEnd().length };
+}
+
 function toggleLineStyle(line: string, marker: string): string {
   const content = line.trim().replace(LIST_MARKER_PATTERN, '');
   if (!content) {
@@ -68,7 +74,10 @@ export function toggleStyle(
   style: keyof typeof STYLE_MARKERS,
 ): TextSelection {
   const marker = STYLE_MARKERS[style];
-  const words = expandSelection(selection, WORD_CHARACTER_PATTERN);
+  const words = expandSelection(
+    trimSelection(selection),
+    WORD_CHARACTER_PATTERN,
+  );
   const { text, start, end } = words;
   if (start === end) {
     const placeholderStart = start + marker.length;

@@ -44,6 +44,7 @@ const SEND_MINUTE_OF_DAY = 9 * 60;
 const OPEN_DELAY_HOURS = [
   0, 1, 1, 2, 0, 3, 1, 4, 2, 9, 1, 5, 3, 10, 2, 6, 25, 8, 1, 7, 4, 11, 50,
 ];
+const REGULAR_READER_COUNT = 14;
 const BOUNCED_INDEX = 9;
 const UNSUBSCRIBED_INDEX = 21;
 
@@ -95,7 +96,7 @@ async function seedRecipientEvents(
   } else if (index === UNSUBSCRIBED_INDEX) {
     await unsubscribeAddress(later, email, 'Unsubscribe link');
     await recordFirstEvent(later, key, 'unsubscribed');
-  } else if (index % 2 === 0) {
+  } else if (index % 3 === 0 || index < REGULAR_READER_COUNT) {
     await recordOpen(later, key);
   }
   if (index % 8 === 0) {

@@ -67,7 +67,7 @@ export function RichTextField({ name, label }: Omit<FieldProps, 'hint'>) {
         />
         {inserter && <inserter.InsertButton onInsert={insertAtCaret} />}
       </View>
-      <Input label={label} multiline className="h-48" {...inputProps} />
+      <Input label={label} multiline className="h-56" {...inputProps} />
       {error ? (
         <Text role="alert" variant="small" tone="danger-ink">
           {error}

@@ -85,7 +85,7 @@ export function useResendCampaign(id: string) {
     const isConfirmed = await confirm({
       title: 'Send these again?',
       message: RESEND_WARNINGS[group],
-      confirmLabel: 'Send again',
+      confirmLabel: 'Send them',
     });
     if (isConfirmed) {
       await call(resendCampaign, { id, group });

@@ -5,6 +5,7 @@ import {
   workspaceFieldsSchema,
 } from '@worksprig/core/workspaces';
 import dayjs from 'dayjs';
+import { useState } from 'react';
 import * as z from 'zod';
 import { showToast } from '../../components/ui';
 import { useWorkspace } from '../accounts/useSession';
@@ -24,6 +25,8 @@ export function useSendForm(
 ) {
   const call = useApiCall();
   const workspace = useWorkspace();
+  // An edit that arrives while the confirmation is open has not been reviewed.
+  const [reviewedRevision] = useState(revision);
   const tomorrow = dayjs().add(1, 'day').hour(DEFAULT_SEND_HOUR);
   return useForm({
     schema: z.object({
@@ -44,7 +47,7 @@ export function useSendForm(
       }
       await call(sendCampaign, {
         id,
-        expectedRevision: revision,
+        expectedRevision: reviewedRevision,
         scheduledAt: timing === 'later' ? scheduledAt : undefined,
       });
       onSent();

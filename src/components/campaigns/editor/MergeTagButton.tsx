@@ -59,7 +59,7 @@ export function MergeTagButton({ onInsert }: InsertButtonProps) {
   return (
     <>
       <IconButton
-        icon="account-plus-outline"
+        icon="code-braces"
         label="Personalise"
         variant="plain"
         onPress={() => setIsOpen(true)}

@@ -24,9 +24,9 @@ export function QuoteFigures({ quote, audienceName }: QuoteFiguresProps) {
           status="info"
         />
         <FigureCard
-          label="Cost"
-          value={formatCount(cost, 'credit')}
-          caption={`You have ${formatNumber(balance)}`}
+          label="Credits"
+          value={formatNumber(cost)}
+          caption={`Of your ${formatNumber(balance)}`}
           icon="circle-multiple-outline"
           status={cost > balance ? 'warning' : 'success'}
         />

@@ -6,8 +6,12 @@ import { getInstant } from '../../../platform/time/clock';
 import { contacts, IS_MAILABLE } from '../../contacts';
 import { campaignRecipients, campaigns, type RecipientRow } from '../tables';
 
-export type ClaimedRecipient = MergeContact &
-  Pick<RecipientRow, 'id' | 'status' | 'deferralCount'>;
+export interface ClaimedRecipient extends Pick<
+  RecipientRow,
+  'id' | 'status' | 'deferralCount'
+> {
+  contact: MergeContact;
+}
 
 interface ClaimOptions {
   campaignId: string;
@@ -28,28 +32,24 @@ const prepareClaimQuery = definePreparedQuery(db => {
   const isRunActive = sql`exists (
     select from ${campaigns} where workspace_id = ${workspaceId} and id = ${campaignId}
       and run_id = ${sql.placeholder('runId')} and stopped_at is null)`;
+  // Subqueries, unlike a join, are never planned as a scan of all contacts for each batch.
+  const fromContact = sql`from ${contacts} where workspace_id = ${workspaceId} and id = contact_id`;
   return db
     .update(campaignRecipients)
     .set({
-      status: sql`case when ${IS_MAILABLE} and ${contacts.email} = ${campaignRecipients.email}
+      status: sql`case when (select ${IS_MAILABLE} and ${contacts.email} = ${campaignRecipients.email} ${fromContact})
         then 'sending' else 'left_out' end`,
     })
-    .from(contacts)
     .where(
-      sql`${isRunActive}
-        and ${campaignRecipients.workspaceId} = ${workspaceId} and ${campaignRecipients.campaignId} = ${campaignId}
-        and ${campaignRecipients.id} = any(${dueIds})
-        and ${contacts.workspaceId} = ${workspaceId} and ${contacts.id} = ${campaignRecipients.contactId}`,
+      sql`workspace_id = ${workspaceId} and campaign_id = ${campaignId} and id = any(${dueIds}) and ${isRunActive}`,
     )
     .returning({
       id: campaignRecipients.id,
       status: campaignRecipients.status,
       deferralCount: campaignRecipients.deferralCount,
-      email: campaignRecipients.email,
-      firstName: contacts.firstName,
-      lastName: contacts.lastName,
-      phone: contacts.phone,
-      customFields: contacts.customFields,
+      contact: sql<MergeContact>`(select json_build_object(
+        'email', email, 'firstName', first_name, 'lastName', last_name, 'phone', phone, 'customFields', custom_fields
+      ) ${fromContact})`,
     })
     .prepare('campaigns_claim_recipients');
 });

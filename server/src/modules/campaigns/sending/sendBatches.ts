@@ -66,7 +66,7 @@ export async function sendBatches(
   }
 
   async function sendToRecipient(recipient: ClaimedRecipient) {
-    const message = buildMessage(recipient.id, recipient);
+    const message = buildMessage(recipient.id, recipient.contact);
     const result = await mailTransport.sendBulkMessage(message, signal);
     trackResult(result);
     return { recipient, outcome: result.outcome };

@@ -72,7 +72,7 @@ async function beginRun(
   if (isFirstRun && campaign.recipientCount >= MIN_ANALYZED_RECIPIENT_COUNT) {
     // With no statistics on the new rows, the planner may scan the campaign for each batch.
     await context.db.execute(
-      sql`analyze (skip_locked) ${campaignRecipients} (workspace_id, campaign_id, status, retry_at)`,
+      sql`analyze (skip_locked) ${campaignRecipients} (workspace_id, campaign_id, id, status, retry_at)`,
     );
   }
   // Recipients that are still claimed belong to a run that crashed.

@@ -1,0 +1,53 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createInterface } from 'node:readline';
+import { onTestFinished } from 'vitest';
+import { DEV_ENVIRONMENT } from '../../../dev/server/devServices';
+
+/**
+ * Starts the built server on the database of a `startTestServer` server, as a worker unless
+ * `environment` sets ROLE. The process is killed when the test ends. While it runs, avoid
+ * `server.runJobs` and `server.readMail`, which would run its jobs in the test process.
+ */
+export async function spawnProductionProcess(server, environment = {}) {
+  const { DATABASE_URL, PUBLIC_URL, SMTP_URL } = server.context.settings;
+  const child = spawn(process.execPath, ['server/dist/main.js'], {
+    env: {
+      ...process.env,
+      ...DEV_ENVIRONMENT,
+      DATABASE_URL,
+      PUBLIC_URL,
+      SMTP_URL,
+      NODE_ENV: 'production',
+      ROLE: 'worker',
+      ...environment,
+    },
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  const exited = once(child, 'exit');
+
+  async function sendSignal(signal) {
+    child.kill(signal);
+    const [exitCode] = await exited;
+    return exitCode;
+  }
+
+  onTestFinished(() => sendSignal('SIGKILL'));
+  await new Promise((resolve, reject) => {
+    createInterface(child.stdout).on('line', line => {
+      if (line.includes('Worksprig started')) {
+        resolve();
+      }
+    });
+    exited.then(([exitCode]) =>
+      reject(new Error(`server/dist/main.js exited with code ${exitCode}`)),
+    );
+  });
+
+  return {
+    /** `kill -9`. */
+    kill: () => sendSignal('SIGKILL'),
+    /** A graceful stop. Resolves to the exit code. */
+    stop: () => sendSignal('SIGTERM'),
+  };
+}
