@@ -1,7 +1,5 @@
 import { formatDateTime } from './dates';
 
 export function formatLastUse(lastUsedAt: string | null): string {
-  return lastUsedAt
-    ? `Last used: ${formatDateTime(lastUsedAt)}`
-    : 'Not used yet';
+  return lastUsedAt ? `Last used: ${formatDateTime(lastUsedAt)}` : 'Never used';
 }

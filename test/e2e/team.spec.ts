@@ -155,7 +155,7 @@ test('a passkey from Chromium’s virtual authenticator signs in', async ({
   await signInAs(page, owner.user.email, 'settings');
   await getText(page, 'Passkeys and devices').click();
   await getButton(page, 'Add a passkey').click();
-  await expect(getText(page, 'Not used yet')).toBeVisible();
+  await expect(getText(page, 'Never used')).toBeVisible();
   await getButton(page, 'Back').click();
   await getButton(page, 'Sign out').click();
   await getButton(page.getByRole('dialog'), 'Sign out').click();

@@ -1,7 +1,7 @@
 import { formatNumber, joinDetails } from '@worksprig/core/common';
 import type { LedgerEntry, LedgerReason } from '@worksprig/core/credits';
 import type { IconName } from '../../theme/iconNames';
-import { formatDateTime } from '../../utils/dates';
+import { formatDay } from '../../utils/dates';
 import { Row, Text } from '../ui';
 
 const REASONS: Record<LedgerReason, { label: string; icon: IconName }> = {
@@ -20,7 +20,7 @@ export function LedgerRow({ entry }: { entry: LedgerEntry }) {
     <Row
       icon={icon}
       title={entry.description}
-      subtitle={joinDetails(label, formatDateTime(entry.at))}
+      subtitle={joinDetails(label, formatDay(entry.at))}
       trailing={
         <Text variant="heading" tone={isAddition ? 'success-ink' : 'ink'}>
           {`${isAddition ? '+' : '−'}${formatNumber(Math.abs(entry.delta))}`}

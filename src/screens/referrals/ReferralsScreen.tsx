@@ -26,6 +26,7 @@ function ReferralSummary() {
   const signUpFigure = (
     <FigureCard
       label="Sign-ups"
+      caption="With your code"
       value={formatNumber(summary.signUpCount)}
       icon="account-plus-outline"
       status="info"
@@ -33,7 +34,8 @@ function ReferralSummary() {
   );
   const creditsFigure = (
     <FigureCard
-      label="Credits earned"
+      label="Earned"
+      caption="In credits"
       value={formatNumber(summary.creditsEarned)}
       icon="gift-outline"
       status="success"
