@@ -11,7 +11,7 @@ import { buildRecordValues } from '../workspaces';
 import { InsufficientCreditsError, lockAvailableCredits } from './ledger';
 import { creditHolds } from './tables';
 
-interface CreditHold {
+export interface CreditHold {
   id: string;
   amount: number;
 }

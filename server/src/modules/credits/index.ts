@@ -6,8 +6,8 @@ export {
   lockAvailableCredits,
   spendCredits,
 } from './ledger';
-export { getSettlementDeadline } from './holds';
-export { callMeteredModel } from './meteredCall';
+export { getSettlementDeadline, releaseHold } from './holds';
+export { callMeteredModel, holdModelCredits } from './meteredCall';
 export { creditsModule } from './module';
 export { recordPurchase, verifyPurchase } from './purchases';
 export { ledgerEntries } from './tables';

@@ -8,7 +8,7 @@ import {
   type ModelRequest,
 } from '../../platform/model/client';
 import type { ModelReply } from '../../platform/model/reply';
-import { holdCredits, redeemHold, releaseHold } from './holds';
+import { holdCredits, redeemHold, releaseHold, type CreditHold } from './holds';
 import { spendCredits } from './ledger';
 
 const TOKENS_PER_CREDIT = 1000;
@@ -20,6 +20,8 @@ interface MeteredRequest extends ModelRequest {
   reason: 'agent' | 'ai_coach';
   /** Shown in the ledger, which every member can read. */
   description: string;
+  /** From `holdModelCredits`, for a call that a job makes after its request has been accepted. */
+  hold?: CreditHold;
 }
 
 function estimateTokens(value: unknown): number {
@@ -28,6 +30,20 @@ function estimateTokens(value: unknown): number {
 
 function convertTokensToCredits(tokenCount: number): number {
   return Math.ceil(tokenCount / TOKENS_PER_CREDIT);
+}
+
+/** Holds credits for the prompt and the longest answer. Throws a 402 when no useful answer fits. */
+export function holdModelCredits(
+  context: WorkspaceContext,
+  { messages, tools, maxAnswerTokens }: ModelRequest,
+): Promise<CreditHold> {
+  const promptTokens = estimateTokens({ messages, tools });
+  return holdCredits(context, {
+    minimum: convertTokensToCredits(
+      promptTokens + Math.min(MIN_ANSWER_TOKENS, maxAnswerTokens),
+    ),
+    maximum: convertTokensToCredits(promptTokens + maxAnswerTokens),
+  });
 }
 
 /**
@@ -46,12 +62,7 @@ export async function callMeteredModel<C extends WorkspaceContext, Result>(
   assertModelConfigured(context.settings);
   const { messages, tools, maxAnswerTokens } = request;
   const promptTokens = estimateTokens({ messages, tools });
-  const hold = await holdCredits(context, {
-    minimum: convertTokensToCredits(
-      promptTokens + Math.min(MIN_ANSWER_TOKENS, maxAnswerTokens),
-    ),
-    maximum: convertTokensToCredits(promptTokens + maxAnswerTokens),
-  });
+  const hold = request.hold ?? (await holdModelCredits(context, request));
 
   try {
     const reply = await requestCompletion(context, {
