@@ -53,7 +53,7 @@ function listWeekShifts(
 }
 
 /** Skips the shifts that the week already has, so copying twice adds nothing. */
-export async function copyPreviousWeek(
+export async function listWeekCopies(
   context: MemberContext,
   { weekStart, rotaName }: ParsedInput<typeof operations.copyPreviousWeek>,
 ) {
@@ -66,7 +66,7 @@ export async function copyPreviousWeek(
   );
   const existingShifts = await listWeekShifts(context, weekStart, rotaName);
   const existingKeys = new Set(existingShifts.map(getShiftKey));
-  const copies = sourceShifts
+  return sourceShifts
     .flatMap(shift =>
       shift.memberId
         ? {
@@ -80,6 +80,13 @@ export async function copyPreviousWeek(
     .filter(
       copy => isEndAfterStart(copy) && !existingKeys.has(getShiftKey(copy)),
     );
+}
+
+export async function copyPreviousWeek(
+  context: MemberContext,
+  input: ParsedInput<typeof operations.copyPreviousWeek>,
+) {
+  const copies = await listWeekCopies(context, input);
   return copies.length > 0
     ? createShifts(context, { shifts: copies })
     : { items: [] };

@@ -1,3 +1,4 @@
+export { listWeekCopies } from './copyPreviousWeek';
 export { rotaModule } from './module';
 export {
   getShift,
