@@ -62,6 +62,8 @@ export const FIXTURES: Fixtures = {
   }),
   ...TEAM_FIXTURES,
   credits_get: { balance: FIXTURE_WORKSPACE.creditBalance },
+  agent_get: { isAvailable: true, autoApprove: false, currentRunId: null },
+  agent_approvals_list: { count: 0, items: [], approverNames: [] },
   contacts_list: buildFixturePage(FIXTURE_CONTACT),
   contacts_get: FIXTURE_CONTACT,
   contacts_count: { total: 1, optedIn: 1 },

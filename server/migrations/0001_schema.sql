@@ -55,6 +55,57 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_referral_code" UNIQUE("referral_code")
 );
 --> statement-breakpoint
+CREATE TABLE "agent_auto_approvals" (
+	"workspace_id" uuid PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "agent_runs" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"user_id" uuid NOT NULL,
+	"conversation_id" uuid NOT NULL,
+	"prompt" text NOT NULL,
+	"reply" text,
+	"plan" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"failure" jsonb,
+	"credits_used" integer DEFAULT 0 NOT NULL,
+	"credit_hold" jsonb,
+	"turn_count" integer DEFAULT 0 NOT NULL,
+	"invalid_reply_count" integer DEFAULT 0 NOT NULL,
+	"has_read_guest_text" boolean DEFAULT false NOT NULL,
+	"deadline_at" timestamp (3) with time zone,
+	"remaining_ms" integer NOT NULL,
+	"finished_at" timestamp (3) with time zone,
+	CONSTRAINT "agent_runs_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "agent_steps" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"run_id" uuid NOT NULL,
+	"step_index" integer NOT NULL,
+	"kind" text NOT NULL,
+	"tool" text NOT NULL,
+	"args" jsonb NOT NULL,
+	"result" jsonb,
+	"log" jsonb NOT NULL,
+	"status" text NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"contact_ids" uuid[] DEFAULT '{}' NOT NULL,
+	"fingerprint" text,
+	"is_auto_approved" boolean DEFAULT false NOT NULL,
+	"decided_by_id" uuid,
+	"decided_at" timestamp (3) with time zone,
+	"undo_state" jsonb,
+	"undone_by_id" uuid,
+	"undone_at" timestamp (3) with time zone,
+	CONSTRAINT "agent_steps_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "agreement_events" (
 	"workspace_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -690,6 +741,14 @@ ALTER TABLE "passkey_challenges" ADD CONSTRAINT "passkey_challenges_user_id_user
 ALTER TABLE "passkeys" ADD CONSTRAINT "passkeys_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "refresh_tokens" ADD CONSTRAINT "refresh_tokens_session_id_sessions_id_fk" FOREIGN KEY ("session_id") REFERENCES "public"."sessions"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_auto_approvals" ADD CONSTRAINT "agent_auto_approvals_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_auto_approvals" ADD CONSTRAINT "agent_auto_approvals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_runs" ADD CONSTRAINT "agent_runs_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_runs" ADD CONSTRAINT "agent_runs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_steps" ADD CONSTRAINT "agent_steps_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_steps" ADD CONSTRAINT "agent_steps_decided_by_id_users_id_fk" FOREIGN KEY ("decided_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_steps" ADD CONSTRAINT "agent_steps_undone_by_id_users_id_fk" FOREIGN KEY ("undone_by_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "agent_steps" ADD CONSTRAINT "agent_steps_run" FOREIGN KEY ("workspace_id","run_id") REFERENCES "public"."agent_runs"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agreement_events" ADD CONSTRAINT "agreement_events_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agreement_events" ADD CONSTRAINT "agreement_events_agreement" FOREIGN KEY ("workspace_id","agreement_id") REFERENCES "public"."agreements"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "agreement_templates" ADD CONSTRAINT "agreement_templates_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -763,6 +822,12 @@ ALTER TABLE "workspaces" ADD CONSTRAINT "workspaces_owner_id_users_id_fk" FOREIG
 CREATE INDEX "passkeys_user" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "refresh_tokens_session" ON "refresh_tokens" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "sessions_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "agent_runs_newest" ON "agent_runs" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "agent_runs_by_user" ON "agent_runs" USING btree ("user_id","created_at");--> statement-breakpoint
+CREATE INDEX "agent_runs_by_conversation" ON "agent_runs" USING btree ("workspace_id","conversation_id");--> statement-breakpoint
+CREATE INDEX "agent_runs_by_deadline" ON "agent_runs" USING btree ("deadline_at") WHERE "agent_runs"."deadline_at" is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "agent_steps_order" ON "agent_steps" USING btree ("workspace_id","run_id","step_index");--> statement-breakpoint
+CREATE UNIQUE INDEX "agent_steps_single_pending" ON "agent_steps" USING btree ("workspace_id","run_id") WHERE "agent_steps"."status" = 'pending';--> statement-breakpoint
 CREATE INDEX "agreements_newest" ON "agreements" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "agreements_by_file" ON "agreements" USING btree ("workspace_id","file_ref");--> statement-breakpoint
 CREATE INDEX "agreements_by_sender" ON "agreements" USING btree ("sender_id");--> statement-breakpoint

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, SprigMark, Text, Touchable } from '../components/ui';
+import { ApprovalBadge } from './ApprovalBadge';
 import {
   createOpenAction,
   DESTINATION_NAMES,
@@ -49,6 +50,7 @@ export function Sidebar({
               >
                 {DESTINATIONS[name].label}
               </Text>
+              {name === 'Agent' && <ApprovalBadge />}
             </Touchable>
           );
         })}

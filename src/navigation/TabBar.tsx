@@ -2,6 +2,7 @@ import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { View } from 'react-native';
 import { Icon, Text, Touchable } from '../components/ui';
 import { useIsWide } from '../hooks/useIsWide';
+import { ApprovalBadge } from './ApprovalBadge';
 import { DESTINATIONS, getDestinationIcon, TAB_NAMES } from './destinations';
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -39,6 +40,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               {DESTINATIONS[name].label}
             </Text>
+            {name === 'Agent' && (
+              <View className="absolute left-1/2 top-1 ml-2.5">
+                <ApprovalBadge />
+              </View>
+            )}
           </Touchable>
         );
       })}

@@ -1,7 +1,8 @@
+import { answerAsAgent } from './agentScript';
 import { answerAsCoach } from './coachScript';
 import type { CompletionRequest, ModelScript, ScriptedReply } from './script';
 
-const DEV_SCRIPTS: ModelScript[] = [answerAsCoach];
+const DEV_SCRIPTS: ModelScript[] = [answerAsAgent, answerAsCoach];
 
 /** Returns the reply of the first script that recognises `request`. */
 export function runDevScripts(request: CompletionRequest): ScriptedReply {

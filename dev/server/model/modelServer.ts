@@ -28,7 +28,7 @@ function buildUsage(
   };
 }
 
-function buildCompletion(
+export function buildCompletion(
   request: CompletionRequest,
   { content, toolCalls, finishReason, totalTokens }: ScriptedReply,
 ) {

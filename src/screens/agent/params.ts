@@ -1,3 +1,5 @@
 export type AgentParams = {
+  AgentHistory: { id?: string } | undefined;
   AgentRun: { id: string };
+  AgentSettings: undefined;
 };

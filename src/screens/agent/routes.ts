@@ -1,3 +1,25 @@
-import type { ScreensByDestination } from '../../navigation/defineScreen';
+import { RECORD_PATHS } from '@worksprig/core/common';
+import {
+  defineScreen,
+  type ScreensByDestination,
+} from '../../navigation/defineScreen';
 
-export const agentScreens: ScreensByDestination = {};
+const loadHistoryScreen = async () =>
+  (await import('./AgentHistoryScreen')).AgentHistoryScreen;
+
+export const agentScreens: ScreensByDestination = {
+  Agent: [
+    defineScreen(
+      'Agent',
+      'agent',
+      async () => (await import('./AgentScreen')).AgentScreen,
+    ),
+    defineScreen('AgentHistory', 'agent/runs', loadHistoryScreen),
+    defineScreen('AgentRun', RECORD_PATHS.agentRun, loadHistoryScreen),
+    defineScreen(
+      'AgentSettings',
+      'agent/settings',
+      async () => (await import('./AgentSettingsScreen')).AgentSettingsScreen,
+    ),
+  ],
+};

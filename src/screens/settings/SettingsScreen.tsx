@@ -47,6 +47,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onPress={() => navigation.navigate('Members')}
         />
         <SettingsRow
+          icon="creation-outline"
+          title="Agent approvals"
+          subtitle="Auto-approve, and who may approve"
+          onPress={() => navigation.navigate('AgentSettings')}
+        />
+        <SettingsRow
           icon="circle-multiple-outline"
           title="Credits store"
           subtitle={joinDetails(

@@ -1,1 +1,3 @@
+export { listPendingApprovals } from './approvals';
 export { agentModule } from './module';
+export { agentRuns, agentSteps } from './tables';

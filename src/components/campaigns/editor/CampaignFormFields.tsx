@@ -14,7 +14,7 @@ import { TextField } from '../../ui';
 import { AudienceField } from './AudienceField';
 import { MergeTagButton } from './MergeTagButton';
 
-const MERGE_TAG_INSERTER: TextInserter = {
+export const MERGE_TAG_INSERTER: TextInserter = {
   InsertButton: MergeTagButton,
   formatText: labelMergeTags,
 };

@@ -1,0 +1,8 @@
+export const SUGGESTED_TASKS = {
+  tagAttendees: 'Tag everyone from the March event',
+  thankAttendees: 'Tag everyone from the March event and draft a thank-you',
+  reportCampaign: 'How did my last campaign do?',
+  remindSigner: 'Remind whoever still has to sign',
+  designPoster: 'Make a poster for our next open day',
+  sendDraft: 'Send my latest draft campaign',
+};

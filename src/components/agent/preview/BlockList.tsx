@@ -1,0 +1,37 @@
+import { View } from 'react-native';
+import {
+  CONTENT_BLOCK_DEFINITIONS,
+  TextInserterContext,
+  type BlockDefinition,
+  type TypedBlock,
+} from '../../blocks';
+import { MERGE_TAG_INSERTER } from '../../campaigns/editor/CampaignFormFields';
+import { Text } from '../../ui';
+
+const DEFINITIONS: Record<string, BlockDefinition> = CONTENT_BLOCK_DEFINITIONS;
+
+export function BlockList({
+  label,
+  blocks,
+}: {
+  label: string;
+  blocks: TypedBlock[];
+}) {
+  return (
+    <View className="gap-1">
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      <View className="gap-3 rounded-lg border border-line bg-page p-3">
+        {blocks.length === 0 && <Text tone="muted">Empty</Text>}
+        <TextInserterContext value={MERGE_TAG_INSERTER}>
+          {blocks.map((block, index) => (
+            <View key={index}>
+              {DEFINITIONS[block.type]?.renderSummary(block)}
+            </View>
+          ))}
+        </TextInserterContext>
+      </View>
+    </View>
+  );
+}

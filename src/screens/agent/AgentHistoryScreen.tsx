@@ -1,0 +1,20 @@
+import { RunDetailPane } from '../../components/agent/RunDetailPane';
+import { RunListPane } from '../../components/agent/RunListPane';
+import { EmptyState, SplitView } from '../../components/ui';
+
+export function AgentHistoryScreen() {
+  return (
+    <SplitView
+      detailRoute="AgentRun"
+      renderList={props => <RunListPane {...props} />}
+      renderDetail={({ id }) => <RunDetailPane key={id} id={id} />}
+      placeholder={
+        <EmptyState
+          icon="history"
+          title="Choose a task"
+          message="See each step, who approved it and what it cost."
+        />
+      }
+    />
+  );
+}
