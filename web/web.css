@@ -26,3 +26,10 @@ body {
 :is(input, textarea, select):focus-visible {
   outline-color: rgb(var(--action));
 }
+
+/* On a narrow screen, the clock icon would cover a 12-hour time's AM or PM. */
+@media (max-width: 380px) {
+  input[type='time']::-webkit-calendar-picker-indicator {
+    display: none;
+  }
+}
