@@ -3,7 +3,7 @@ interface MinuteSpan {
   endMinute: number;
 }
 
-export interface ColumnPosition {
+interface ColumnPosition {
   columnIndex: number;
   columnCount: number;
 }

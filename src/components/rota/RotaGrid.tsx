@@ -89,9 +89,34 @@ interface RotaGridProps {
   rotaName: string | undefined;
 }
 
+export function RotaHeader({
+  dates,
+  shifts,
+}: Pick<RotaGridProps, 'dates' | 'shifts'>) {
+  const isWide = useIsWide();
+  return (
+    <View
+      className={`flex-row border-b border-line bg-page pb-1 ${isWide ? 'pl-36' : ''}`}
+    >
+      {dates.map(date => (
+        <View key={date} className="flex-1 items-center">
+          <DayHeading date={date} />
+          <Text
+            variant="caption"
+            tone="muted"
+            maxFontSizeMultiplier={1.1}
+            numberOfLines={1}
+          >
+            {formatHours(sumFilledMinutes(listShiftsOn(shifts, date)))}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export function RotaGrid({ dates, shifts, rotaName }: RotaGridProps) {
   const navigation = useNavigation();
-  const isWide = useIsWide();
   const { options: members, getMemberName } = useMembers();
   const unfilledShifts = shifts.filter(isUnfilled);
   const filledShifts = shifts.filter(shift => !isUnfilled(shift));
@@ -102,21 +127,6 @@ export function RotaGrid({ dates, shifts, rotaName }: RotaGridProps) {
 
   return (
     <RowGroup>
-      <View className={`flex-row pb-1 ${isWide ? 'pl-36' : ''}`}>
-        {dates.map(date => (
-          <View key={date} className="flex-1 items-center">
-            <DayHeading date={date} />
-            <Text
-              variant="caption"
-              tone="muted"
-              maxFontSizeMultiplier={1.1}
-              numberOfLines={1}
-            >
-              {formatHours(sumFilledMinutes(listShiftsOn(shifts, date)))}
-            </Text>
-          </View>
-        ))}
-      </View>
       {unfilledShifts.length > 0 && (
         <RotaRow name="Unfilled" dates={dates} shifts={unfilledShifts} />
       )}

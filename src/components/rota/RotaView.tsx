@@ -22,7 +22,7 @@ import {
   useRefreshControl,
 } from '../ui';
 import { OpenShiftCards } from './OpenShiftCards';
-import { RotaGrid } from './RotaGrid';
+import { RotaGrid, RotaHeader } from './RotaGrid';
 import { ShiftLegend } from './ShiftChip';
 
 export function RotaView({
@@ -47,9 +47,13 @@ export function RotaView({
     <ScrollView
       tabIndex={0}
       refreshControl={refreshControl}
-      contentContainerClassName="grow gap-3 px-4 pb-6 pt-1"
+      stickyHeaderIndices={[1]}
+      contentContainerClassName="grow gap-1 px-4 pb-6 pt-1"
     >
-      <OpenShiftCards />
+      <View className="gap-3 pb-1">
+        <OpenShiftCards />
+      </View>
+      <RotaHeader dates={listWeekDates(date)} shifts={weekShifts ?? []} />
       <QueryView query={{ ...shiftQuery, data: weekShifts }}>
         {shifts => (
           <>
@@ -62,7 +66,7 @@ export function RotaView({
               rotaName={rotaName}
             />
             <View
-              className={`gap-3 ${isWide ? 'flex-row items-center justify-between' : ''}`}
+              className={`mt-2 gap-3 ${isWide ? 'flex-row items-center justify-between' : ''}`}
             >
               <View className="gap-1">
                 <Text variant="label">

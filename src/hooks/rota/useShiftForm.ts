@@ -32,7 +32,7 @@ const shiftFormSchema = shiftFieldsSchema
     extraWeekdays: z.array(z.number()),
   });
 
-export type ShiftFormValues = z.infer<typeof shiftFormSchema>;
+type ShiftFormValues = z.infer<typeof shiftFormSchema>;
 
 export interface ShiftFormOptions {
   shift?: Shift;

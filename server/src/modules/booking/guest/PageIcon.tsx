@@ -11,7 +11,7 @@ const ICON_PATHS = {
   next: 'm10 6 6 6-6 6',
 };
 
-export type PageIconName = keyof typeof ICON_PATHS;
+type PageIconName = keyof typeof ICON_PATHS;
 
 export function PageIcon({ name }: { name: PageIconName }) {
   return (
