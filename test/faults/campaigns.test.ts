@@ -49,7 +49,10 @@ async function runInterruptedSend(interruptWorker) {
 
   return {
     campaign: await waitUntilSent(draft),
-    received: workers.flatMap(worker => worker.relay.acceptedRecipients),
+    // The relays also carry notifications to owners.
+    received: workers
+      .flatMap(worker => worker.relay.acceptedRecipients)
+      .filter(address => address.startsWith('reader')),
     creditChanges: await draft.listCreditChanges(),
   };
 }

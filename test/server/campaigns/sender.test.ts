@@ -104,6 +104,21 @@ describe('relay replies', () => {
     },
   );
 
+  test('a campaign that cannot start for six hours is refunded and returns to draft', async () => {
+    const { readCampaign, listCreditChanges } = await arrangeSend(server, 1);
+    relay.script.connect = () => DROP_CONNECTION;
+    await server.runJobs();
+
+    await runJobsAfter(7 * HOUR_MS);
+
+    expect(await readCampaign()).toMatchObject({
+      status: 'draft',
+      recipientCount: 0,
+      notice: expect.stringContaining('six hours'),
+    });
+    expect(await listCreditChanges()).toEqual([-1, 1]);
+  });
+
   test('the sender pauses when the relay defers every recipient', async () => {
     const { owner, id } = await arrangeSend(server, 200);
     let attemptCount = 0;

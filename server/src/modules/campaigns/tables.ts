@@ -113,7 +113,7 @@ export const campaignRecipients = pgTable(
   'campaign_recipients',
   {
     ...defineCampaignColumns(),
-    /** Random and never listed: it is the secret part of the delivery token. */
+    /** Random, because it is the secret part of the delivery token. */
     id: uuid().notNull().defaultRandom(),
     contactId: uuid().notNull(),
     /** The address mailed, which keeps its bounce if the contact's address changes. */

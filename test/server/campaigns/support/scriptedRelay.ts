@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { text as readToText } from 'node:stream/consumers';
 import { SMTPServer } from 'smtp-server';
 
 /** Makes a script end the connection without a reply. */
@@ -37,14 +36,12 @@ export async function startScriptedRelay(serverOptions = {}) {
       runStep('mailFrom', address, session, callback),
     onRcptTo: ({ address }, session, callback) =>
       runStep('rcptTo', address, session, callback),
-    async onData(stream, session, callback) {
-      await readToText(stream);
-      await runStep(
-        'data',
-        session.envelope.rcptTo[0].address,
-        session,
-        callback,
-      );
+    onData(stream, session, callback) {
+      const [{ address }] = session.envelope.rcptTo;
+      // A killed client leaves an incomplete message, which is not accepted.
+      stream.on('error', () => {});
+      stream.on('end', () => runStep('data', address, session, callback));
+      stream.resume();
     },
     ...serverOptions,
   });

@@ -50,16 +50,24 @@ function compilePart(
 ) {
   const header = `--${BOUNDARY}\r\nContent-Type: ${mediaType}; charset=utf-8\r\nContent-Transfer-Encoding: quoted-printable\r\n\r\n`;
   const escapeValue = mediaType === 'text/html' ? escapeHtml : String;
-  const fragments = template.split(SLOT_DELIMITER).map((text, index): Slot => {
-    const slot = index % 2 === 1 ? slots[Number(text)] : undefined;
-    if (slot) {
-      return values => encodeBodyText(escapeValue(slot(values)));
-    }
-    const encodedText = encodeBodyText(text);
-    return () => encodedText;
-  });
-  return (values: Personalization) =>
-    header + fragments.map(fragment => fragment(values)).join(SOFT_LINE_BREAK);
+  // Even entries are fixed text, and odd entries are slot indexes.
+  const fragments = template
+    .split(SLOT_DELIMITER)
+    .map((text, index) =>
+      index % 2 === 0 ? encodeBodyText(text) : Number(text),
+    );
+  return (values: Personalization) => {
+    // Every link has the same slot for the delivery token, which is encoded only once.
+    const encodedValues: string[] = [];
+    const encodeSlot = (index: number) =>
+      (encodedValues[index] ??= encodeBodyText(
+        escapeValue(slots[index]?.(values)),
+      ));
+    const encodedFragments = fragments.map(fragment =>
+      typeof fragment === 'number' ? encodeSlot(fragment) : fragment,
+    );
+    return header + encodedFragments.join(SOFT_LINE_BREAK);
+  };
 }
 
 /** Renders and encodes a campaign once, so that each message costs only its own values. */

@@ -55,6 +55,8 @@ const prepareAcceptedQuery = definePreparedQuery(db => {
         sql`${inCampaign} and id = any(array(select id from previous where status <> 'sent'))`,
       ),
   );
+  // The next claim flushes this commit to disk. If it is lost before then, the batch becomes uncertain.
+  const commitAsynchronously = sql`set_config('synchronous_commit', 'off', true) is not null`;
   // The total counts messages, not rows, because a contact can be deleted while its message is in flight.
   return db
     .with(previous, updated)
@@ -64,7 +66,9 @@ const prepareAcceptedQuery = definePreparedQuery(db => {
       uncertainCount: sql`uncertain_count - (select count(*) from previous where status = 'uncertain')`,
       notice: null,
     })
-    .where(sql`workspace_id = ${workspaceId} and id = ${campaignId}`)
+    .where(
+      sql`workspace_id = ${workspaceId} and id = ${campaignId} and ${commitAsynchronously}`,
+    )
     .prepare('campaigns_record_accepted');
 });
 

@@ -6,7 +6,7 @@ import {
 } from '../../../platform/context';
 import { ProblemError, ValidationError } from '../../../platform/errors';
 import { defineJob, enqueueJob } from '../../../platform/jobs/job';
-import { getInstant, HOUR_MS } from '../../../platform/time/clock';
+import { getInstant } from '../../../platform/time/clock';
 import { InsufficientCreditsError, lockAvailableCredits } from '../../credits';
 import { countAudience, resolveAudience } from '../audience';
 import {
@@ -16,16 +16,12 @@ import {
   updateCampaignRow,
 } from '../queries';
 import type { CampaignRow } from '../tables';
-import { notifySender } from './notifySender';
+import { cancelLateSend, cancelSend, isTooLate } from './cancelSend';
 import {
   assertHasRecipients,
   assertSendable,
   startCampaign,
 } from './startCampaign';
-
-const MAX_START_DELAY_MS = 6 * HOUR_MS;
-const LATE_NOTICE =
-  'The server couldn’t start it within six hours of its scheduled time, so it’s a draft again.';
 
 const scheduleSchema = z.object({
   scheduledAt: z.string(),
@@ -33,24 +29,6 @@ const scheduleSchema = z.object({
 });
 
 type Schedule = z.infer<typeof scheduleSchema>;
-
-async function cancelStart(
-  context: WorkspaceContext,
-  campaign: CampaignRow,
-  status: 'draft' | 'failed',
-  reason: string,
-): Promise<void> {
-  const notice = `Nothing was sent or charged. ${reason}`;
-  await updateCampaignRow(context, campaign.id, {
-    status,
-    notice,
-    scheduledAt: null,
-  });
-  await notifySender(context, campaign, {
-    headline: 'wasn’t sent',
-    body: notice,
-  });
-}
 
 async function startScheduledCampaign(
   context: WorkspaceContext,
@@ -61,8 +39,8 @@ async function startScheduledCampaign(
   if (campaign.status !== 'scheduled' || campaign.scheduledAt !== scheduledAt) {
     return;
   }
-  if (scheduledAt < getInstant(context.clock, -MAX_START_DELAY_MS)) {
-    await cancelStart(context, campaign, 'draft', LATE_NOTICE);
+  if (isTooLate(context, scheduledAt)) {
+    await cancelLateSend(context, campaign);
     return;
   }
   try {
@@ -73,7 +51,7 @@ async function startScheduledCampaign(
     if (!(error instanceof ProblemError)) {
       throw error;
     }
-    await cancelStart(context, campaign, 'failed', error.message);
+    await cancelSend(context, campaign, 'failed', error.message);
   }
 }
 

@@ -17,6 +17,7 @@ import {
   updateCampaignRow,
 } from '../queries';
 import { campaignRecipients, campaigns } from '../tables';
+import { cancelLateSend, isTooLate } from './cancelSend';
 import { finishCampaign } from './finishCampaign';
 import { recordUnconfirmed } from './recordOutcomes';
 import { sendBatches, type RunResult } from './sendBatches';
@@ -118,6 +119,11 @@ async function endRun(
     return;
   }
   const isRelayDown = relayError && acceptedCount === 0;
+  const hasSentNothing = campaign.sentCount + campaign.uncertainCount === 0;
+  if (isRelayDown && hasSentNothing && isTooLate(context, campaign.startedAt)) {
+    await cancelLateSend(context, campaign);
+    return;
+  }
   await updateCampaignRow(context, campaignId, {
     runId: null,
     notice: isRelayDown ? describeRelayError(relayError) : null,
