@@ -16,6 +16,7 @@ import type {
   OperationOutput,
 } from '@worksprig/core/common';
 import type { CallOperation } from '../api/clients';
+import { getPagedQueryKey } from '../api/queryKeys';
 import { createEditRepository } from '../repositories/editRepository';
 import {
   CONTINUATION_SUFFIX,
@@ -25,6 +26,9 @@ import { KEY_SEPARATOR } from '../repositories/storage';
 import type { Services } from '../services/services';
 import { startConnectivityMonitor } from './connectivity';
 import { createEditQueue } from './editQueue';
+
+// On a poor signal the retries can take most of a minute, which is too long for a skeleton.
+const SLOW_RESPONSE_MS = 4000;
 
 export function getCacheName<O extends Operation>(
   operation: O,
@@ -93,6 +97,22 @@ export function createDataScope(
     return cached.data as OperationOutput<O>;
   }
 
+  /** Gives a list that has no data yet its cached first page. The request continues, and its response replaces the page. */
+  async function showCachedFirstPage<O extends Operation>(
+    operation: O,
+    input: OperationInput<O>,
+  ) {
+    const page = operation.output.safeParse(
+      await cache.read(getCacheName(operation, input)),
+    ).data;
+    if (page) {
+      queryClient.setQueriesData(
+        { queryKey: getPagedQueryKey(operation, input), exact: true },
+        (data: unknown) => data ?? { pages: [page], pageParams: [undefined] },
+      );
+    }
+  }
+
   /** Reads from the server, and from the cache when the server is unreachable. */
   async function read<O extends Operation>(
     operation: O,
@@ -101,6 +121,11 @@ export function createDataScope(
     if (!onlineManager.isOnline()) {
       return readCached(operation, input, new NetworkError());
     }
+    const slowResponseTimer = setTimeout(
+      () =>
+        showCachedFirstPage(operation, input).catch(crashReporter.recordError),
+      SLOW_RESPONSE_MS,
+    );
     try {
       const output = await call(operation, input);
       // A response that arrives after sign-out must not refill the cleared cache.
@@ -118,6 +143,8 @@ export function createDataScope(
         await cache.remove(getCacheName(operation, input));
       }
       throw error;
+    } finally {
+      clearTimeout(slowResponseTimer);
     }
   }
 

@@ -33,6 +33,18 @@ test('the list opens from the cache under the offline banner', async () => {
   expect(screen.getByText(/^Offline\./)).toBeOnTheScreen();
 });
 
+test('a slow server shows the cached list until its response arrives', async () => {
+  (await restartOffline()).unmount();
+  let respond;
+  const response = new Promise(resolve => (respond = resolve));
+  await renderApp('contacts', { fixtures: { contacts_list: () => response } });
+  expect(await screen.findByText('Søren')).toBeOnTheScreen();
+
+  respond(buildFixturePage(buildContact(3)));
+
+  expect(await screen.findByText('Person 3')).toBeOnTheScreen();
+});
+
 test('contacts that were never scrolled to are available offline', async () => {
   const listPage = ({ limit, cursor }) =>
     limit
