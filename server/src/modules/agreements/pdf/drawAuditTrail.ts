@@ -1,9 +1,10 @@
 import { formatCount, joinDetails } from '@worksprig/core/common';
 import { drawLine, type LineStyle } from '../../../platform/fonts';
 import { formatUtc } from '../formatUtc';
-import { wrapText, type Canvas } from './canvas';
-import { drawMark } from './drawMark';
+import type { Canvas } from './canvas';
+import { buildDrawing, fitDrawing } from './drawings';
 import type { AuditedSigner, AuditTrail } from './types';
+import { wrapText } from './wrapText';
 
 // A4, in points.
 const PAGE_WIDTH = 595.28;
@@ -25,7 +26,7 @@ type TextStyle = LineStyle & { color: string };
 const STYLES = {
   title: { fontName: 'Inter-Bold', fontSize: 22, color: '#111827' },
   section: { fontName: 'Inter-Bold', fontSize: 12, color: '#007A3D' },
-  name: { fontName: 'Inter-Regular', fontSize: 13, color: '#111827' },
+  name: { fontSize: 13, color: '#111827' },
   value: { fontSize: 9, color: '#111827' },
   label: { fontSize: 9, color: '#5F6673' },
   footer: { fontSize: 8, color: '#5F6673' },
@@ -94,7 +95,8 @@ class TrailWriter {
     this.canvas
       .save()
       .translate(left + SIGNATURE_PADDING, this.y + SIGNATURE_PADDING);
-    drawMark(this.canvas, mark, SIGNATURE_SIZE);
+    const drawing = buildDrawing(mark, SIGNATURE_SIZE);
+    drawing.draw(this.canvas.transform(...fitDrawing(drawing, SIGNATURE_SIZE)));
     this.canvas.restore();
     return left - 12;
   }

@@ -1,6 +1,6 @@
 import { ops, PDF, type PDFPage } from '@libpdf/core';
 import { drawPdf } from './canvas';
-import { drawMark } from './drawMark';
+import { buildDrawing, fitDrawing, type Drawing } from './drawings';
 import { flattenPdf } from './flattenPdf';
 import { placeBox } from './geometry';
 import type { PlacedMark, Stamp } from './types';
@@ -16,44 +16,40 @@ function getPage(pages: PDFPage[], pageIndex: number): PDFPage {
 }
 
 /** Groups the marks that look the same, such as one signer's initials on every page. */
-function groupIdenticalMarks(
-  placedMarks: PlacedMark[],
-): [PlacedMark, ...PlacedMark[]][] {
-  const groups = new Map<string, [PlacedMark, ...PlacedMark[]]>();
+function groupByDrawing(placedMarks: PlacedMark[]) {
+  const groups = new Map<unknown, { drawing: Drawing; marks: PlacedMark[] }>();
   for (const placedMark of placedMarks) {
-    const key = JSON.stringify([
-      placedMark.width,
-      placedMark.height,
-      placedMark.mark,
-    ]);
-    groups.set(key, [placedMark, ...(groups.get(key) ?? [])]);
+    const drawing = buildDrawing(placedMark.mark, placedMark);
+    const group = groups.get(drawing.key) ?? { drawing, marks: [] };
+    group.marks.push(placedMark);
+    groups.set(drawing.key, group);
   }
   return [...groups.values()];
 }
 
 async function paintMarks(pdf: PDF, placedMarks: PlacedMark[]): Promise<void> {
-  const groups = groupIdenticalMarks(placedMarks);
+  const groups = groupByDrawing(placedMarks);
   if (groups.length === 0) {
     return;
   }
   const artwork = await drawPdf(canvas => {
-    for (const [{ mark, width, height }] of groups) {
-      drawMark(canvas.addPage({ size: [width, height], margin: 0 }), mark, {
-        width,
-        height,
-      });
+    for (const { drawing } of groups) {
+      drawing.draw(
+        canvas.addPage({ size: [drawing.width, drawing.height], margin: 0 }),
+      );
     }
   });
   // One object per page: each new one would wrap the content again, and viewers limit the nesting.
   const pages = pdf.getPages();
-  for (const [groupIndex, group] of groups.entries()) {
+  for (const [groupIndex, { drawing, marks }] of groups.entries()) {
     const xObject = await pdf.embedPage(artwork, groupIndex);
-    for (const { pageIndex, matrix } of group) {
+    for (const { pageIndex, matrix, width, height } of marks) {
       const page = getPage(pages, pageIndex);
       // `drawOperators` first wraps the existing content in q and Q, so its transforms do not leak.
       page.drawOperators([
         ops.pushGraphicsState(),
         ops.concatMatrix(...matrix),
+        ops.concatMatrix(...fitDrawing(drawing, { width, height })),
         ops.paintXObject(page.registerXObject(xObject)),
         ops.popGraphicsState(),
       ]);
