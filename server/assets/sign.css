@@ -174,9 +174,6 @@ button.sign-field {
 }
 .guide p > * {
   display: block;
-  overflow: hidden;
-  text-overflow: ellipsis;
-  white-space: nowrap;
 }
 .guide .button {
   flex: none;
@@ -298,6 +295,22 @@ p.typed-preview {
     margin-bottom: 0;
     padding: 20px 16px max(16px, env(safe-area-inset-bottom));
     border-radius: 16px 16px 0 0;
+  }
+  /* These open with the keyboard, which would cover a sheet at the bottom. */
+  #text-dialog,
+  #decline-dialog {
+    margin-block: 0 auto;
+    border-radius: 0 0 16px 16px;
+  }
+  /* With two buttons, the field's label gets a row of its own. */
+  .guide:has(#skip:not([hidden])) {
+    flex-wrap: wrap;
+  }
+  .guide:has(#skip:not([hidden])) p {
+    flex-basis: calc(100% - 56px);
+  }
+  .guide:has(#skip:not([hidden])) .button {
+    flex: 1;
   }
 }
 

@@ -5,7 +5,7 @@ import {
   View,
   type ListRenderItemInfo,
 } from 'react-native';
-import { Text } from '../ui';
+import { Text, Touchable } from '../ui';
 import { FieldOutline } from './FieldOutline';
 import { getBoxLayout, getSignerColor, scaleToWidth } from './fieldStyles';
 import { PageImage } from './PageImage';
@@ -18,9 +18,14 @@ interface DocumentPagesProps {
   pages: DocumentPage[];
   /** Outlined on their pages. */
   fields: AgreementField[];
+  onPressField(): void;
 }
 
-export function DocumentPages({ pages, fields }: DocumentPagesProps) {
+export function DocumentPages({
+  pages,
+  fields,
+  onPressField,
+}: DocumentPagesProps) {
   const { pageWidth, onLayout, zoomButton } = usePageZoom();
 
   function renderPage({ item: page, index }: ListRenderItemInfo<DocumentPage>) {
@@ -30,17 +35,18 @@ export function DocumentPages({ pages, fields }: DocumentPagesProps) {
       <View className="items-center gap-2 p-3">
         <PageImage url={page.url} pageNumber={index + 1} size={size}>
           {pageFields.map(field => (
-            <View
+            <Touchable
               key={field.id}
               className="absolute"
               style={getBoxLayout(field, size)}
+              onPress={onPressField}
             >
               <FieldOutline
                 field={field}
                 color={getSignerColor(0)}
                 height={field.h * size.height}
               />
-            </View>
+            </Touchable>
           ))}
         </PageImage>
         <Text

@@ -11,6 +11,7 @@ import { DesignPickerSheet } from '../designs/DesignPickerSheet';
 import {
   Card,
   EmptyState,
+  Notice,
   OnlineButton,
   Page,
   ProgressBar,
@@ -44,11 +45,14 @@ export function DocumentSourcePage({
       subtitle={contact && `For ${getContactName(contact)}`}
       layout="form"
     >
+      {upload.errorMessage ? (
+        <Notice status="danger" message={upload.errorMessage} />
+      ) : null}
       <Card>
         <EmptyState
           icon="file-document-outline"
           title="What needs signing?"
-          message={`Any PDF of up to ${LIMITS.pdfPages} pages and ${LIMITS.pdfBytes / MEGABYTE} MB, or one of your designs.`}
+          message={`Any PDF of up to ${LIMITS.pdfPages} pages and ${LIMITS.pdfBytes / MEGABYTE}\u00a0MB, or one of your designs.`}
         >
           <OnlineButton
             operation={uploadFile}

@@ -19,16 +19,19 @@ export function PageImage({ url, pageNumber, size, children }: PageImageProps) {
   const markLoaded = useCallback(() => setStatus('loaded'), []);
   const markFailed = useCallback(() => setStatus('failed'), []);
   return (
-    <View className="items-center justify-center bg-white" style={size}>
-      {status === 'loading' && <Spinner />}
-      {status === 'failed' ? (
-        <Button
-          label="Reload page"
-          icon="refresh"
-          variant="secondary"
-          onPress={() => setStatus('loading')}
-        />
-      ) : (
+    <View className="bg-white" style={size}>
+      <View className="max-h-80 flex-1 items-center justify-center">
+        {status === 'loading' && <Spinner />}
+        {status === 'failed' && (
+          <Button
+            label="Reload page"
+            icon="refresh"
+            variant="secondary"
+            onPress={() => setStatus('loading')}
+          />
+        )}
+      </View>
+      {status !== 'failed' && (
         <Image
           accessibilityLabel={`Page ${pageNumber}`}
           source={{ uri: url }}

@@ -8,7 +8,9 @@ import {
   type Signer,
 } from '@worksprig/core/agreements';
 import type { StoredFile } from '@worksprig/core/files';
-import { showErrorToast, showToast, useConfirm } from '../../components/ui';
+import { useState } from 'react';
+import { getErrorMessage } from '@worksprig/core/client';
+import { showToast, useConfirm } from '../../components/ui';
 import { useServices } from '../../context/ServicesContext';
 import { useShareDownload, useUpload } from '../files/useFileTransfer';
 import { useAction } from '../useAction';
@@ -17,18 +19,27 @@ import { useApiCall } from '../useApiCall';
 export function usePdfUpload(onUploaded: (file: StoredFile) => void) {
   const { files } = useServices();
   const { upload, progress } = useUpload();
-  const action = useAction(async () => {
+  // A refusal says what to do next, so it stays on screen instead of passing as a toast.
+  const [errorMessage, setErrorMessage] = useState<string>();
+  const { run } = useAction(async () => {
     const localFile = await files.pickDocument('pdf');
-    const file = localFile && (await upload(localFile));
-    if (file?.pages) {
-      onUploaded(file);
-    } else if (file) {
-      showErrorToast(
-        'This file isn’t a PDF. Save or export it as a PDF, then upload that.',
+    if (!localFile) {
+      return;
+    }
+    setErrorMessage(undefined);
+    try {
+      // The extension makes the server refuse any other kind of file.
+      onUploaded(
+        await upload({
+          ...localFile,
+          name: localFile.name.replace(/(\.pdf)?$/i, '.pdf'),
+        }),
       );
+    } catch (error) {
+      setErrorMessage(getErrorMessage(error));
     }
   });
-  return { ...action, progress };
+  return { run, progress, errorMessage };
 }
 
 export function useDownloadAgreement(

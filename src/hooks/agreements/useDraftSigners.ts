@@ -49,6 +49,12 @@ export function useDraftSigners() {
     signers,
     addSigner: (identity: SignerIdentity) =>
       setSigners(insertSigner(signers, identity)),
+    updateSigner: (signer: DraftSigner, identity: SignerIdentity) =>
+      setSigners(
+        signers.map(other =>
+          other === signer ? { ...signer, ...identity } : other,
+        ),
+      ),
     removeSigner: (signer: DraftSigner) =>
       setSigners(signers.filter(other => other !== signer)),
     countFields: (signer: DraftSigner) =>

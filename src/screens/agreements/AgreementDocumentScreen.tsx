@@ -55,7 +55,13 @@ export function AgreementDocumentScreen({
       footer={footer}
     >
       <QueryView query={preview}>
-        {({ pages }) => <DocumentPages pages={pages} fields={ownFields} />}
+        {({ pages }) => (
+          <DocumentPages
+            pages={pages}
+            fields={ownFields}
+            onPressField={() => setOpenSheet('sign')}
+          />
+        )}
       </QueryView>
       {signer && openSheet === 'sign' && (
         <SigningSheet

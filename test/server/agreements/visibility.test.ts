@@ -1,5 +1,6 @@
 import {
   countAgreements,
+  createAgreement,
   getAgreement,
   listAgreements,
   previewAgreement,
@@ -77,6 +78,18 @@ test('a member does not see a draft that names them', async () => {
   const { id } = await createDraft(sender, { signers: [signingMember.user] });
 
   expect((await signingMember.send(getAgreement, { id })).status).toBe(404);
+});
+
+test('reusing a completed PDF in a draft leaves it readable by its parties', async () => {
+  await signingMember.call(createAgreement, {
+    title: 'Addendum',
+    fileRef: agreement.completedFileRef,
+  });
+
+  expect(
+    (await sender.request('GET', `/files/${agreement.completedFileRef}`))
+      .status,
+  ).toBe(200);
 });
 
 test('a signing member cannot void', async () => {

@@ -137,10 +137,9 @@ export async function refreshOriginalReaders(
       eq(agreementTemplates.fileRef, fileId),
     ),
   );
+  const usesFile = sql`${fileId} in (${agreements.fileRef}, ${agreements.completedFileRef})`;
   const readerIds =
-    templateCount > 0
-      ? null
-      : await listPartyUserIds(context, eq(agreements.fileRef, fileId));
+    templateCount > 0 ? null : await listPartyUserIds(context, usesFile);
   await setFileReaders(context, fileId, readerIds);
 }
 

@@ -16,6 +16,7 @@ import { getBoxLayout } from '../fieldStyles';
 const MIN_DRAG_DISTANCE = 2;
 // The rest of the handle's touch target lies outside the field, so that a small field stays draggable.
 const HANDLE_OVERLAP = 5;
+const MIN_TOUCH_TARGET = 44;
 
 interface PointerPosition {
   absoluteX: number;
@@ -33,6 +34,25 @@ interface DraggableFieldProps {
   onSelect(): void;
   /** Called once, when a drag ends. */
   onChange(box: FieldBox): void;
+}
+
+/** Grows a small field's drag area, with padding that leaves the field itself in place. */
+function padToTouchTarget({
+  left,
+  top,
+  width,
+  height,
+}: ReturnType<typeof getBoxLayout>) {
+  const paddingHorizontal = Math.max(0, (MIN_TOUCH_TARGET - width) / 2);
+  const paddingVertical = Math.max(0, (MIN_TOUCH_TARGET - height) / 2);
+  return {
+    left: left - paddingHorizontal,
+    top: top - paddingVertical,
+    width: width + 2 * paddingHorizontal,
+    height: height + 2 * paddingVertical,
+    paddingHorizontal,
+    paddingVertical,
+  };
 }
 
 export function DraggableField({
@@ -77,7 +97,11 @@ export function DraggableField({
   return (
     <>
       <GestureDetector gesture={createDragGesture(moveBox)}>
-        <View collapsable={false} className="absolute" style={layout}>
+        <View
+          collapsable={false}
+          className="absolute"
+          style={isSelected ? padToTouchTarget(layout) : layout}
+        >
           <Pressable
             role="button"
             aria-label={`${getFieldLabel(field)} field for ${signerName}`}

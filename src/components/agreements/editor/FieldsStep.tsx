@@ -4,38 +4,29 @@ import {
   type DocumentPage,
   type FieldKind,
 } from '@worksprig/core/agreements';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { Pressable, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { generateId } from '../../../api/generateId';
 import { useDraftFields } from '../../../hooks/agreements/useDraftFields';
 import { useDraftSigners } from '../../../hooks/agreements/useDraftSigners';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { IconButton, Text } from '../../ui';
 import { getSignerColor, scaleToWidth } from '../fieldStyles';
 import { PageImage } from '../PageImage';
-import { PAGE_MARGIN, usePageZoom } from '../usePageZoom';
+import { usePageZoom } from '../usePageZoom';
 import { DraggableField } from './DraggableField';
 import { FieldOptionsSheet } from './FieldOptionsSheet';
 import { FieldPalette } from './FieldPalette';
 import { PageSwitcher } from './PageSwitcher';
 import { SignerChooser } from './SignerChooser';
-
-/** The middle of the visible part of a page, along one axis, as a fraction of the page. */
-function getVisibleCenter(
-  scrollOffset: number,
-  viewportLength: number,
-  pageLength: number,
-): number {
-  return pageLength < viewportLength
-    ? 0.5
-    : (scrollOffset + viewportLength / 2 - PAGE_MARGIN) / pageLength;
-}
+import { usePageScroll } from './usePageScroll';
 
 export function FieldsStep({ pages }: { pages: DocumentPage[] }) {
+  const isWide = useIsWide();
   const { signers } = useDraftSigners();
   const { fields, addFields, updateField, removeField } = useDraftFields();
   const { viewport, pageWidth, onLayout, zoomButton } = usePageZoom();
-  const scrollOffset = useRef({ x: 0, y: 0 });
   const [pageNumber, setPageNumber] = useState(1);
   const [signerId, setSignerId] = useState(signers[0]?.id);
   const [selectedFieldId, setSelectedFieldId] = useState<string>();
@@ -51,21 +42,18 @@ export function FieldsStep({ pages }: { pages: DocumentPage[] }) {
   const pageFields = fields.filter(field => field.page === pageNumber);
   const selectedField = pageFields.find(field => field.id === selectedFieldId);
 
+  const { horizontalProps, verticalProps, getVisibleCenter } = usePageScroll(
+    viewport,
+    displayedSize,
+    selectedField && {
+      x: selectedField.x + selectedField.w / 2,
+      y: selectedField.y + selectedField.h / 2,
+    },
+  );
+
   const addField = (kind: FieldKind) => {
     const id = generateId();
-    const center = {
-      x: getVisibleCenter(
-        scrollOffset.current.x,
-        viewport.width,
-        displayedSize.width,
-      ),
-      y: getVisibleCenter(
-        scrollOffset.current.y,
-        viewport.height,
-        displayedSize.height,
-      ),
-    };
-    const box = placeNewBox(kind, page, center, pageFields);
+    const box = placeNewBox(kind, page, getVisibleCenter(), pageFields);
     addFields([
       {
         ...box,
@@ -99,78 +87,90 @@ export function FieldsStep({ pages }: { pages: DocumentPage[] }) {
     );
   };
 
+  const signerSection = (
+    <View className="gap-1.5 px-4 py-2">
+      <Text variant="caption" tone="muted">
+        Choose a signer, add a field, then drag it.
+      </Text>
+      <SignerChooser
+        signers={signers}
+        selectedId={signerId}
+        onSelect={setSignerId}
+      />
+    </View>
+  );
+  const toolbar = (
+    <View className="flex-row items-center gap-1 pl-1 pr-4 pt-2">
+      <PageSwitcher
+        pageNumber={pageNumber}
+        pageCount={pages.length}
+        fields={fields}
+        onChange={setPageNumber}
+      />
+      {selectedField && (
+        <>
+          <IconButton
+            icon="tune-variant"
+            label="Field options"
+            onPress={() => setIsEditingOptions(true)}
+          />
+          <IconButton
+            icon="trash-can-outline"
+            label="Remove field"
+            onPress={() => removeField(selectedField.id)}
+          />
+        </>
+      )}
+      {zoomButton}
+    </View>
+  );
   return (
     <GestureHandlerRootView>
-      <View className="w-full max-w-2xl gap-1.5 self-center px-4 py-2">
-        <Text variant="caption" tone="muted">
-          Choose a signer, add a field, then drag it into place.
-        </Text>
-        <SignerChooser
-          signers={signers}
-          selectedId={signerId}
-          onSelect={setSignerId}
-        />
-      </View>
-      <View className="flex-1 bg-raised" onLayout={onLayout}>
-        <ScrollView
-          tabIndex={0}
-          scrollEventThrottle={50}
-          onScroll={({ nativeEvent }) => {
-            scrollOffset.current.y = nativeEvent.contentOffset.y;
-          }}
+      <View className={isWide ? 'flex-1 flex-row' : 'flex-1'}>
+        {!isWide && signerSection}
+        <View
+          className={`flex-1 border-line bg-raised ${isWide ? 'border-r' : 'border-y'}`}
+          onLayout={onLayout}
         >
-          <ScrollView
-            horizontal
-            contentContainerClassName="grow justify-center p-3"
-            scrollEventThrottle={50}
-            onScroll={({ nativeEvent }) => {
-              scrollOffset.current.x = nativeEvent.contentOffset.x;
-            }}
-          >
-            <PageImage
-              key={pageNumber}
-              url={page.url}
-              pageNumber={pageNumber}
-              size={displayedSize}
+          <ScrollView tabIndex={0} {...verticalProps}>
+            <ScrollView
+              horizontal
+              contentContainerClassName="grow justify-center p-3"
+              {...horizontalProps}
             >
-              {selectedField && (
-                <Pressable
-                  aria-hidden
-                  tabIndex={-1}
-                  className="absolute inset-0 web:cursor-default"
-                  onPress={() => setSelectedFieldId(undefined)}
-                />
-              )}
-              {pageFields.map(renderField)}
-            </PageImage>
+              <PageImage
+                key={pageNumber}
+                url={page.url}
+                pageNumber={pageNumber}
+                size={displayedSize}
+              >
+                {selectedField && (
+                  <Pressable
+                    aria-hidden
+                    tabIndex={-1}
+                    className="absolute inset-0 web:cursor-default"
+                    onPress={() => setSelectedFieldId(undefined)}
+                  />
+                )}
+                {pageFields.map(renderField)}
+              </PageImage>
+            </ScrollView>
           </ScrollView>
-        </ScrollView>
-      </View>
-      <View className="w-full max-w-2xl self-center">
-        <View className="flex-row items-center gap-1 pl-1 pr-4 pt-2">
-          <PageSwitcher
-            pageNumber={pageNumber}
-            pageCount={pages.length}
-            fields={fields}
-            onChange={setPageNumber}
-          />
-          {selectedField && (
-            <>
-              <IconButton
-                icon="tune-variant"
-                label="Field options"
-                onPress={() => setIsEditingOptions(true)}
-              />
-              <IconButton
-                icon="trash-can-outline"
-                label="Remove field"
-                onPress={() => removeField(selectedField.id)}
-              />
-            </>
-          )}
-          {zoomButton}
         </View>
-        <FieldPalette onAdd={addField} />
+        {isWide ? (
+          <View className="w-[352px] py-2">
+            <ScrollView>
+              {signerSection}
+              <FieldPalette onAdd={addField} />
+            </ScrollView>
+            {toolbar}
+          </View>
+        ) : (
+          <View>
+            {toolbar}
+            <FieldPalette onAdd={addField} />
+          </View>
+        )}
       </View>
       {selectedField && isEditingOptions && (
         <FieldOptionsSheet

@@ -1,5 +1,7 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { DraftSigner } from '../../../hooks/agreements/useDraftForm';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { PillRow, Text, Touchable } from '../../ui';
 import { SignerNumber } from './SignerNumber';
 
@@ -9,14 +11,20 @@ interface SignerChooserProps {
   onSelect(signerId: string): void;
 }
 
+function WrappingRow({ children }: { children: ReactNode }) {
+  return <View className="flex-row flex-wrap gap-2">{children}</View>;
+}
+
 export function SignerChooser({
   signers,
   selectedId,
   onSelect,
 }: SignerChooserProps) {
+  // A mouse cannot easily scroll sideways.
+  const Container = useIsWide() ? WrappingRow : PillRow;
   return (
     <View role="radiogroup" aria-label="Signer">
-      <PillRow>
+      <Container>
         {signers.map(({ id, name }, index) => (
           <Touchable
             key={id}
@@ -32,7 +40,7 @@ export function SignerChooser({
             </Text>
           </Touchable>
         ))}
-      </PillRow>
+      </Container>
     </View>
   );
 }

@@ -2,95 +2,23 @@ import {
   MAX_SIGNER_COUNT,
   type DocumentPreview,
 } from '@worksprig/core/agreements';
-import { formatCount } from '@worksprig/core/common';
 import { useFormikContext } from 'formik';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useUser } from '../../../hooks/accounts/useSession';
 import { usePdfUpload } from '../../../hooks/agreements/useAgreementActions';
-import type {
-  DraftSigner,
-  DraftValues,
-} from '../../../hooks/agreements/useDraftForm';
+import type { DraftValues } from '../../../hooks/agreements/useDraftForm';
 import {
   BLANK_IDENTITY,
   getContactIdentity,
   useDraftSigners,
 } from '../../../hooks/agreements/useDraftSigners';
-import { useIsWide } from '../../../hooks/useIsWide';
 import { ContactPickerSheet } from '../../contacts/ContactPickerSheet';
-import {
-  Button,
-  Card,
-  Grid,
-  IconButton,
-  Pill,
-  Text,
-  TextField,
-  useConfirm,
-} from '../../ui';
+import { Button, Notice, Pill, Text, TextField } from '../../ui';
 import { DocumentSummary } from '../DocumentSummary';
-import { SignerNumber } from './SignerNumber';
+import { SignerCard } from './SignerCard';
 
-function SignerCard({ signer, index }: { signer: DraftSigner; index: number }) {
-  const confirm = useConfirm();
-  const { signers, moveSigner, removeSigner, countFields } = useDraftSigners();
-  const label = `Signer ${index + 1}`;
-
-  async function requestRemoval() {
-    const fieldCount = countFields(signer);
-    const isConfirmed =
-      fieldCount === 0 ||
-      (await confirm({
-        title: `Remove ${signer.name || label}?`,
-        message: `This also removes their ${formatCount(fieldCount, 'field')}.`,
-        confirmLabel: 'Remove',
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
-      removeSigner(signer);
-    }
-  }
-
-  return (
-    <Card>
-      <View className="-mr-2 -mt-2 flex-row items-center">
-        <SignerNumber index={index} />
-        <Text variant="heading" className="ml-2 flex-1">
-          {label}
-        </Text>
-        {index > 0 && (
-          <IconButton
-            icon="arrow-up"
-            label={`Move ${label} earlier`}
-            variant="plain"
-            onPress={() => moveSigner(signer, index - 1)}
-          />
-        )}
-        {index < signers.length - 1 && (
-          <IconButton
-            icon="arrow-down"
-            label={`Move ${label} later`}
-            variant="plain"
-            onPress={() => moveSigner(signer, index + 1)}
-          />
-        )}
-        <IconButton
-          icon="close"
-          label={`Remove ${label}`}
-          variant="plain"
-          onPress={requestRemoval}
-        />
-      </View>
-      <Grid columnCount={useIsWide() ? 2 : 1}>
-        <TextField name={`signers.${index}.name`} label="Name" kind="name" />
-        <TextField name={`signers.${index}.email`} label="Email" kind="email" />
-      </Grid>
-    </Card>
-  );
-}
-
-function ReplaceDocumentButton() {
+function DocumentRow({ preview }: { preview: DocumentPreview | undefined }) {
   const { setValues } = useFormikContext<DraftValues>();
   const upload = usePdfUpload(({ id, pages }) =>
     setValues(values => ({
@@ -99,13 +27,21 @@ function ReplaceDocumentButton() {
       fields: values.fields.filter(field => pages?.[field.page - 1]),
     })),
   );
-  return (
+  const replaceButton = (
     <Button
       label="Replace"
       variant="link"
       isLoading={upload.progress !== undefined}
       onPress={upload.run}
     />
+  );
+  return (
+    <View>
+      <DocumentSummary preview={preview} action={replaceButton} />
+      {upload.errorMessage ? (
+        <Notice status="danger" message={upload.errorMessage} />
+      ) : null}
+    </View>
   );
 }
 
@@ -120,14 +56,14 @@ export function SignersStep({
 
   return (
     <>
-      <DocumentSummary preview={preview} action={<ReplaceDocumentButton />} />
+      <DocumentRow preview={preview} />
       <TextField name="title" label="Title" />
       <View>
         <Text role="heading" aria-level={2} variant="heading">
           Signers
         </Text>
         <Text variant="small" tone="muted">
-          They sign in this order. Each is emailed when it’s their turn.
+          Each is emailed in this order, when it’s their turn.
         </Text>
       </View>
       {signers.map((signer, index) => (

@@ -3,10 +3,10 @@ import sharp from 'sharp';
 
 const INK_THRESHOLD = 60;
 
-const library = await PDFiumLibrary.init();
+const pendingLibrary = PDFiumLibrary.init();
 
 export async function readPageTexts(pdf) {
-  const document = await library.loadDocument(pdf);
+  const document = await (await pendingLibrary).loadDocument(pdf);
   const texts = Array.from(document.pages(), page =>
     page.getText().replace(/\s+/g, ' '),
   );

@@ -14,6 +14,7 @@ type FormField = ReturnType<AcroForm['getFields']>[number];
 
 const READ_ONLY_FLAG = 1;
 const MAX_FIELD_DEPTH = 32;
+const MIN_UNCLIPPED_HEIGHT = 16;
 const NON_ASCII_PATTERN = /\P{ASCII}/u;
 
 function findRootField(pdf: PDF, ref: PdfRef, depth = 0): PdfRef {
@@ -62,7 +63,14 @@ function generateAppearance(form: AcroForm, field: FormField): void {
   form.updateFieldAppearance(field);
 }
 
-/** A form's own fonts rarely encode more than ASCII, so other values are drawn with ours. */
+/** A form's own fonts rarely encode more than ASCII, and libpdf clips text in a low widget. */
+function canGenerateAppearance(field: FormField, text: string): boolean {
+  return (
+    !NON_ASCII_PATTERN.test(text) &&
+    field.getWidgets().every(widget => widget.height >= MIN_UNCLIPPED_HEIGHT)
+  );
+}
+
 function convertToMarks(
   pdf: PDF,
   field: FormField,
@@ -135,7 +143,7 @@ function prepareField(
   if (!text || (hasAppearance && !hasStaleAppearances)) {
     return [];
   }
-  if (field.type !== 'radio' && NON_ASCII_PATTERN.test(text)) {
+  if (field.type !== 'radio' && !canGenerateAppearance(field, text)) {
     return convertToMarks(pdf, field, text);
   }
   generateAppearance(form, field);
