@@ -648,6 +648,23 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "press_kits" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"title" text NOT NULL,
+	"slug" text NOT NULL,
+	"bio" text DEFAULT '' NOT NULL,
+	"logos" uuid[] DEFAULT '{}' NOT NULL,
+	"assets" uuid[] DEFAULT '{}' NOT NULL,
+	"links" text[] DEFAULT '{}' NOT NULL,
+	"contact_name" text DEFAULT '' NOT NULL,
+	"contact_email" text DEFAULT '' NOT NULL,
+	"contact_phone" text DEFAULT '' NOT NULL,
+	"is_public" boolean DEFAULT true NOT NULL,
+	CONSTRAINT "press_kits_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "referrals" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"referrer_id" uuid NOT NULL,
@@ -671,6 +688,62 @@ CREATE TABLE "shifts" (
 	"notified_at" timestamp (3) with time zone,
 	CONSTRAINT "shifts_workspace_id_id_pk" PRIMARY KEY("workspace_id","id"),
 	CONSTRAINT "shifts_end_after_start" CHECK ("shifts"."end" > "shifts"."start")
+);
+--> statement-breakpoint
+CREATE TABLE "site_enquiries" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"contact_id" uuid NOT NULL,
+	"message" text NOT NULL,
+	CONSTRAINT "site_enquiries_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "site_referrers" (
+	"workspace_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"views" integer NOT NULL,
+	"host" text NOT NULL,
+	CONSTRAINT "site_referrers_workspace_id_site_id_date_host_pk" PRIMARY KEY("workspace_id","site_id","date","host")
+);
+--> statement-breakpoint
+CREATE TABLE "site_stats" (
+	"workspace_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"views" integer NOT NULL,
+	"path" text NOT NULL,
+	CONSTRAINT "site_stats_workspace_id_site_id_date_path_pk" PRIMARY KEY("workspace_id","site_id","date","path")
+);
+--> statement-breakpoint
+CREATE TABLE "site_versions" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"theme" jsonb NOT NULL,
+	"pages" jsonb NOT NULL,
+	"site_id" uuid NOT NULL,
+	"number" integer,
+	CONSTRAINT "site_versions_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sites" (
+	"workspace_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"name" text NOT NULL,
+	"theme" jsonb NOT NULL,
+	"pages" jsonb NOT NULL,
+	"slug" text NOT NULL,
+	"draft_version" integer DEFAULT 1 NOT NULL,
+	"published_version" integer DEFAULT 0 NOT NULL,
+	"has_unpublished_changes" boolean DEFAULT true NOT NULL,
+	"domain" text,
+	"is_domain_verified" boolean DEFAULT false NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sites_workspace_id_id_pk" PRIMARY KEY("workspace_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "api_keys" (
@@ -809,10 +882,18 @@ ALTER TABLE "opt_in_requests" ADD CONSTRAINT "opt_in_requests_list" FOREIGN KEY 
 ALTER TABLE "notification_preferences" ADD CONSTRAINT "notification_preferences_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "press_kits" ADD CONSTRAINT "press_kits_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referrer_id_users_id_fk" FOREIGN KEY ("referrer_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "referrals" ADD CONSTRAINT "referrals_referred_user_id_users_id_fk" FOREIGN KEY ("referred_user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "shifts" ADD CONSTRAINT "shifts_member_id_users_id_fk" FOREIGN KEY ("member_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_enquiries" ADD CONSTRAINT "site_enquiries_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_enquiries" ADD CONSTRAINT "site_enquiries_contact" FOREIGN KEY ("workspace_id","contact_id") REFERENCES "public"."contacts"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_referrers" ADD CONSTRAINT "site_referrers_site" FOREIGN KEY ("workspace_id","site_id") REFERENCES "public"."sites"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_stats" ADD CONSTRAINT "site_stats_site" FOREIGN KEY ("workspace_id","site_id") REFERENCES "public"."sites"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_versions" ADD CONSTRAINT "site_versions_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_versions" ADD CONSTRAINT "site_versions_site" FOREIGN KEY ("workspace_id","site_id") REFERENCES "public"."sites"("workspace_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sites" ADD CONSTRAINT "sites_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "api_keys" ADD CONSTRAINT "api_keys_membership" FOREIGN KEY ("workspace_id","user_id") REFERENCES "public"."memberships"("workspace_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_workspace_id_workspaces_id_fk" FOREIGN KEY ("workspace_id") REFERENCES "public"."workspaces"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -869,11 +950,16 @@ CREATE UNIQUE INDEX "focus_sessions_single_active" ON "focus_sessions" USING btr
 CREATE UNIQUE INDEX "mailing_lists_unique_slug" ON "mailing_lists" USING btree ("slug");--> statement-breakpoint
 CREATE INDEX "opt_in_requests_by_address" ON "opt_in_requests" USING btree ("workspace_id","mailing_list_id","address_hash");--> statement-breakpoint
 CREATE INDEX "notifications_inbox" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "press_kits_unique_slug" ON "press_kits" USING btree ("slug");--> statement-breakpoint
 CREATE INDEX "referrals_referrer" ON "referrals" USING btree ("referrer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "referrals_unpaid" ON "referrals" USING btree ("referrer_id") WHERE "referrals"."status" = 'qualified';--> statement-breakpoint
 CREATE INDEX "shifts_start" ON "shifts" USING btree ("workspace_id","start","id");--> statement-breakpoint
 CREATE INDEX "shifts_end" ON "shifts" USING btree ("workspace_id","end");--> statement-breakpoint
 CREATE INDEX "shifts_member" ON "shifts" USING btree ("member_id","end");--> statement-breakpoint
+CREATE INDEX "site_enquiries_by_contact" ON "site_enquiries" USING btree ("workspace_id","contact_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "site_versions_unique_number" ON "site_versions" USING btree ("workspace_id","site_id","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "sites_unique_slug" ON "sites" USING btree ("slug");--> statement-breakpoint
+CREATE UNIQUE INDEX "sites_unique_domain" ON "sites" USING btree ("domain") WHERE "sites"."is_domain_verified";--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_email" ON "invitations" USING btree ("email","workspace_id");--> statement-breakpoint
 CREATE INDEX "memberships_user" ON "memberships" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE UNIQUE INDEX "memberships_single_owner" ON "memberships" USING btree ("workspace_id") WHERE "memberships"."role" = 'owner';--> statement-breakpoint

@@ -1,3 +1,4 @@
 export * from './richText';
 export * from './schemas';
 export * from './textEditing';
+export * from './siteBlocks';

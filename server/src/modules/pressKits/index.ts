@@ -1,1 +1,3 @@
 export { pressKitsModule } from './module';
+export { getPressKit, listPressKits } from './pressKits';
+export { pressKits } from './tables';
