@@ -11,7 +11,11 @@ import { uploadSampleImage } from '../files/samples';
 import { extractLink } from '../support/testAccounts';
 import { startTestServer } from '../support/testServer';
 import { createSampleCampaign } from './samples';
-import { arrangeDelivery, arrangeDraft } from './support/campaignHelpers';
+import {
+  arrangeDelivery,
+  arrangeDraft,
+  deliverCampaign,
+} from './support/campaignHelpers';
 
 const { privateKey, publicKey } = generateKeyPairSync('rsa', {
   modulusLength: 2048,
@@ -75,6 +79,18 @@ describe('the message', () => {
     expect(message.text).toContain(identity);
     expect(message.html).toContain(identity);
     expect(message.html).toContain(extractLink(message, '/unsubscribe/'));
+  });
+
+  test('the images of a sent campaign load without credentials', async () => {
+    const { owner, contact } = await arrangeDelivery(server);
+    const image = await uploadSampleImage(owner);
+
+    const { message } = await deliverCampaign(server, owner, contact, {
+      bodyBlocks: [{ type: 'image', fileId: image.id, alt: 'Studio' }],
+    });
+
+    const [, imageUrl] = /<img src="([^"]+)"/.exec(message.html);
+    expect((await server.guest.request('GET', imageUrl)).status).toBe(200);
   });
 
   test('merge tags use fields, custom fields and fallbacks', async () => {

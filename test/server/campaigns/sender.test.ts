@@ -106,6 +106,8 @@ describe('relay replies', () => {
 
   test('a campaign that cannot start for six hours is refunded and returns to draft', async () => {
     const { readCampaign, listCreditChanges } = await arrangeSend(server, 1);
+    // The first ends a pooled connection, and the second every new one.
+    relay.script.mailFrom = () => DROP_CONNECTION;
     relay.script.connect = () => DROP_CONNECTION;
     await server.runJobs();
 
