@@ -98,6 +98,7 @@ export type IconName =
   | 'history'
   | 'home'
   | 'home-outline'
+  | 'image-multiple-outline'
   | 'image-outline'
   | 'information-outline'
   | 'key-outline'
@@ -114,6 +115,7 @@ export type IconName =
   | 'minus'
   | 'newspaper-variant-outline'
   | 'open-in-new'
+  | 'page-layout-header'
   | 'palette-outline'
   | 'pause'
   | 'pause-circle'
@@ -146,6 +148,7 @@ export type IconName =
   | 'triangle-outline'
   | 'tune-variant'
   | 'undo'
+  | 'view-column-outline'
   | 'view-grid'
   | 'view-grid-outline'
   | 'web';
