@@ -1,5 +1,5 @@
 import type { Operation } from '@worksprig/core/common';
-import { useRef, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, TextInput, View } from 'react-native';
 import { useDataScope } from '../../context/DataScopeProvider';
 import { useThemeColors } from '../../theme/useThemeColors';
@@ -11,21 +11,34 @@ import { useRefreshControl } from './useRefreshControl';
 interface ChatThreadProps {
   /** Set to false while earlier messages are added above, so that the thread does not jump to its end. */
   isFollowing?: boolean;
+  /** Following stops at this offset, so that the top of a tall last message stays in view. */
+  maxOffset?: number;
   children: ReactNode;
 }
 
 /** A scrolling conversation that follows its last message. */
-export function ChatThread({ isFollowing = true, children }: ChatThreadProps) {
+export function ChatThread({
+  isFollowing = true,
+  maxOffset,
+  children,
+}: ChatThreadProps) {
   const scrollView = useRef<ScrollView>(null);
+  const followLastMessage = useCallback(() => {
+    if (isFollowing && maxOffset !== undefined) {
+      scrollView.current?.scrollTo({ y: maxOffset, animated: false });
+    } else if (isFollowing) {
+      scrollView.current?.scrollToEnd({ animated: false });
+    }
+  }, [isFollowing, maxOffset]);
+  useEffect(followLastMessage, [followLastMessage]);
+
   return (
     <ScrollView
       ref={scrollView}
       tabIndex={0}
       refreshControl={useRefreshControl(useDataScope().refreshQueries)}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={() =>
-        isFollowing && scrollView.current?.scrollToEnd({ animated: false })
-      }
+      onContentSizeChange={followLastMessage}
       contentContainerClassName="grow"
     >
       <View className="w-full max-w-3xl grow gap-3 self-center px-4 py-3">
