@@ -32,6 +32,7 @@ function DecisionButtons({ step }: { step: AgentStep }) {
     <View className="gap-1 border-t border-line pt-3">
       <View className="flex-row flex-wrap gap-2">
         <Button
+          className="grow"
           variant="danger"
           label="Reject"
           isLoading={rejection.isPending}
@@ -39,13 +40,14 @@ function DecisionButtons({ step }: { step: AgentStep }) {
           onPress={rejection.run}
         />
         <Button
+          className="grow"
           variant="secondary"
           label="Edit"
           isDisabled={isDisabled || editing.isPending}
           onPress={editing.run}
         />
         <Button
-          className="grow"
+          className="grow-[6]"
           label="Approve"
           isLoading={approval.isPending}
           isDisabled={isDisabled}

@@ -52,7 +52,7 @@ export function OtherApprovalsRow({
     return null;
   }
   return (
-    <View className="w-full max-w-3xl self-center px-4 pt-2">
+    <View className="w-full max-w-3xl self-center px-4 pb-1 pt-2">
       <Touchable
         onPress={onShowAll}
         className="min-h-11 flex-row items-center gap-2 rounded-lg bg-warning-tint px-3"

@@ -63,7 +63,9 @@ export function AgentScreen({ navigation, route }: ScreenProps<'Agent'>) {
           layout="fill"
           title="Agent"
           subtitle={
-            autoApprove ? 'Auto-approve is on' : 'Changes wait for approval'
+            autoApprove
+              ? 'Auto-approve is on'
+              : 'Changes wait for your approval'
           }
           actions={actions}
         >

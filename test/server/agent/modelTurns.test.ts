@@ -192,6 +192,13 @@ test.each([
     'an operation that is not a tool',
     buildToolReply('api_keys_create', { label: 'Mine' }),
   ],
+  [
+    'text that was shortened for the model',
+    buildToolReply('contacts_create', {
+      email: 'a@example.com',
+      notes: 'Met at…[cut]',
+    }),
+  ],
   ['half a call', buildToolReply('contacts_create', '{"email": "a@exam')],
   [
     'a call that was cut off',

@@ -10,6 +10,13 @@ import { Text } from '../../ui';
 
 const DEFINITIONS: Record<string, BlockDefinition> = CONTENT_BLOCK_DEFINITIONS;
 
+const LINK_PATTERN = /(?:https?:\/\/|mailto:|tel:)[^\s")\\]+/gi;
+
+/** A link's label hides its target, which the approver must see. */
+function listLinkTargets(blocks: TypedBlock[]): string[] {
+  return [...new Set(JSON.stringify(blocks).match(LINK_PATTERN))];
+}
+
 export function BlockList({
   label,
   blocks,
@@ -32,6 +39,11 @@ export function BlockList({
           ))}
         </TextInserterContext>
       </View>
+      {listLinkTargets(blocks).map(url => (
+        <Text key={url} selectable variant="caption" tone="muted">
+          Links to {url}
+        </Text>
+      ))}
     </View>
   );
 }

@@ -20,21 +20,10 @@ function getTagChange(step: AgentStep, { tags }: TargetContact) {
   }
   const { add = [], remove = [] }: { add?: string[]; remove?: string[] } =
     step.preview?.after ?? {};
-  const added = add.filter(tag => !tags.includes(tag));
-  const removed = remove.filter(tag => tags.includes(tag));
   return {
-    added,
-    removed,
-    newTags: [...tags.filter(tag => !removed.includes(tag)), ...added],
+    added: add.filter(tag => !tags.includes(tag)),
+    removed: remove.filter(tag => tags.includes(tag)),
   };
-}
-
-function describeContact(step: AgentStep, contact: TargetContact): string {
-  const change = getTagChange(step, contact);
-  const formatTags = (tags: string[]) => tags.join(', ') || 'No tags';
-  return change
-    ? `${formatTags(contact.tags)} → ${formatTags(change.newTags)}`
-    : contact.email;
 }
 
 function ContactChange({
@@ -66,6 +55,36 @@ function ContactChange({
   );
 }
 
+function TargetContactRow({
+  step,
+  contact,
+  onPress,
+}: {
+  step: AgentStep;
+  contact: TargetContact;
+  onPress(): void;
+}) {
+  return getTagChange(step, contact) ? (
+    <Row
+      title={contact.name}
+      subtitle={`Now: ${contact.tags.join(', ') || 'no tags'}`}
+      trailing={
+        <View className="max-w-[50%]">
+          <ContactChange step={step} contact={contact} />
+        </View>
+      }
+      onPress={onPress}
+    />
+  ) : (
+    <Row
+      title={contact.name}
+      subtitle={contact.email}
+      hasChevron
+      onPress={onPress}
+    />
+  );
+}
+
 /** Every target contact, a page at a time. Place it in a sheet. */
 export function TargetContactList({
   step,
@@ -84,11 +103,10 @@ export function TargetContactList({
       {items => (
         <RowGroup>
           {items.map(contact => (
-            <Row
+            <TargetContactRow
               key={contact.id}
-              title={contact.name}
-              subtitle={describeContact(step, contact)}
-              hasChevron
+              step={step}
+              contact={contact}
               onPress={() => onOpen({ type: 'contact', id: contact.id })}
             />
           ))}
@@ -132,7 +150,11 @@ export function TargetContactSample({
           key={contact.id}
           className="flex-row items-center justify-between gap-3 py-1"
         >
-          <Text variant="small" numberOfLines={1} className="max-w-[55%]">
+          <Text
+            variant="small"
+            numberOfLines={1}
+            className="max-w-[55%] shrink-0"
+          >
             {contact.name}
           </Text>
           <ContactChange step={step} contact={contact} />

@@ -131,7 +131,9 @@ export async function buildModelRequest(
     steps,
     earlierRuns,
     team: await describeTeam(context),
-    toolNames: [...invalidCalls, ...outline, ...steps].map(({ tool }) => tool),
+    toolNames: [...invalidCalls, ...outline, ...steps.slice(-1)].map(
+      ({ tool }) => tool,
+    ),
     hasCatalogue: steps.length === 0 && outline.length === 0,
     compactStepCount: 0,
   };

@@ -8,6 +8,7 @@ import type { ModelReply, ToolCall } from '../../../platform/model/reply';
 import type { OutlineItem, RunPlan, StepRow, ValidCall } from '../tables';
 import { findToolOperation } from '../tools/catalogue';
 import { isJsonObject } from '../tools/records';
+import { TRUNCATION_MARKER } from '../tools/results';
 import { coerceArguments, parseJson } from './coerceArguments';
 import { OUTLINE_TOOL_NAME, outlineSchema } from './toolSchemas';
 
@@ -67,6 +68,12 @@ function parseToolCall(
   steps: StepRow[],
 ): ValidCall {
   const operation = requireOperation(context, name);
+  if (text.includes(TRUNCATION_MARKER)) {
+    throw new ValidationError({
+      arguments:
+        'This would save text that you saw only in part. Leave that field out.',
+    });
+  }
   // Some servers send no text for a call without arguments.
   const argumentText = operation.effect === 'read' ? text || '{}' : text;
   const call = {

@@ -16,6 +16,7 @@ import {
   buildReadResult,
   buildWriteResult,
   describeReadOutput,
+  describeWriteOutput,
 } from '../tools/results';
 import { getFrozenInput } from './proposals';
 
@@ -84,7 +85,13 @@ export async function executeWrite(
   approval: { decidedById: string; isAutoApproved: boolean },
 ): Promise<StepRow> {
   const tool = getWriteTool(step.tool);
-  const undo = step.log.preview?.canUndo ? tool.undo : undefined;
+  const { preview } = step.log;
+  if (!preview) {
+    throw new Error(
+      `Step ${step.id} has no preview, so it cannot have been approved`,
+    );
+  }
+  const undo = preview.canUndo ? tool.undo : undefined;
   const input = await getFrozenInput(context, step);
 
   const stateBefore = await undo?.captureBefore?.(context, input);
@@ -100,6 +107,7 @@ export async function executeWrite(
     undoState,
     log: {
       ...step.log,
+      summary: describeWriteOutput(preview, output),
       links:
         tool.operation.effect === 'delete'
           ? []

@@ -1,7 +1,11 @@
+import type { StepPreview } from '@worksprig/core/agent';
 import { formatCount, formatNumber, joinDetails } from '@worksprig/core/common';
 import { formatLocalTime } from '../model/localTimes';
 import { getRecordName, isJsonObject, listOutputRecords } from './records';
 import { pickFields } from './writeTool';
+
+/** Ends a text that was shortened for the model. */
+export const TRUNCATION_MARKER = '…[cut]';
 
 const MAX_RESULT_BYTES = 3500;
 const SAMPLE_SIZE = 5;
@@ -55,7 +59,7 @@ function shortenText(
   // Cutting by code point leaves no unpaired surrogate, which PostgreSQL would refuse.
   const characters = Array.from(text);
   return characters.length > textLength
-    ? `${characters.slice(0, textLength).join('')}…[cut]`
+    ? characters.slice(0, textLength).join('') + TRUNCATION_MARKER
     : text;
 }
 
@@ -127,6 +131,19 @@ export function buildWriteResult(output: unknown): unknown {
   return record && records.length === 1
     ? pickFields(record, WRITE_RESULT_FIELDS)
     : { count: records.length };
+}
+
+/** The card's title, with the real count when a write affected fewer contacts than it targeted. */
+export function describeWriteOutput(
+  preview: StepPreview,
+  output: unknown,
+): string {
+  const { changed, deleted } = output as { changed?: number; deleted?: number };
+  const count = changed ?? deleted ?? preview.contactCount;
+  return joinDetails(
+    preview.title,
+    count !== preview.contactCount && `${formatNumber(count)} changed`,
+  );
 }
 
 function describeRecord(record: Record<string, unknown>): string {
