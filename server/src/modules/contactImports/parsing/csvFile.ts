@@ -7,8 +7,8 @@ import { ValidationError } from '../../../platform/errors';
 import { cleanCell, REPLACEMENT_CHARACTER } from './cells';
 import { CSV_OPTIONS, type TableLayout } from './layout';
 
-// About a millisecond of parsing, which is the longest that a request waits behind an import.
-const SLICE_BYTES = 8 * 1024;
+// Under a millisecond of parsing, which a request waits for at each of its own queries.
+const SLICE_BYTES = 2 * 1024;
 const LEADING_TEXT_LENGTH = 64 * 1024;
 
 /** The number of rows on which the suggested mapping, the date order and the preview are based. */
