@@ -31,7 +31,11 @@ export async function startInbox(
     disableReverseLookup: true,
     closeTimeout: 100,
     async onData(stream, { envelope }, callback) {
-      const raw = await readToBuffer(stream);
+      // The stream fails when a client disconnects in the middle of a message.
+      const raw = await readToBuffer(stream).catch(() => undefined);
+      if (!raw) {
+        return;
+      }
       const message = {
         ...(await simpleParser(raw, { skipTextToHtml: true })),
         id: ++lastId,
