@@ -1,6 +1,9 @@
 import { availableParallelism } from 'node:os';
 import { Piscina } from 'piscina';
 
+// Aborting terminates the thread, so a file that makes a parser loop cannot hold one for good.
+const TASK_TIMEOUT_MS = 300_000;
+
 /** A function listed in `cpuTasks.ts`. Its input and result cross a thread boundary. */
 export type CpuTask = (input: never) => unknown;
 
@@ -25,7 +28,11 @@ export function createCpuPool(workerFile: URL): CpuPool {
     atomics: 'disabled',
   });
   return {
-    run: (name, input) => pool.run({ name, input }),
+    run: (name, input) =>
+      pool.run(
+        { name, input },
+        { signal: AbortSignal.timeout(TASK_TIMEOUT_MS) },
+      ),
     close: () => pool.destroy(),
   };
 }
