@@ -44,7 +44,7 @@ export function DocumentPages({
               <FieldOutline
                 field={field}
                 color={getSignerColor(0)}
-                height={field.h * size.height}
+                size={getBoxLayout(field, size)}
               />
             </Touchable>
           ))}

@@ -1,4 +1,8 @@
-import { getFieldLabel, type AgreementField } from '@worksprig/core/agreements';
+import {
+  getFieldLabel,
+  type AgreementField,
+  type Size,
+} from '@worksprig/core/agreements';
 import { View } from 'react-native';
 import { Text } from '../ui';
 
@@ -8,8 +12,8 @@ const TINT_ALPHA_HEX = '24';
 interface FieldOutlineProps {
   field: AgreementField;
   color: string;
-  /** The displayed height, which limits the label's size. */
-  height: number;
+  /** As displayed. It limits the label's font size. */
+  size: Size;
   isSelected?: boolean;
 }
 
@@ -17,10 +21,10 @@ interface FieldOutlineProps {
 export function FieldOutline({
   field,
   color,
-  height,
+  size,
   isSelected,
 }: FieldOutlineProps) {
-  const fontSize = Math.min(MAX_LABEL_SIZE, height * 0.6);
+  const fontSize = Math.min(MAX_LABEL_SIZE, size.height * 0.6, size.width / 5);
   return (
     <View
       className={`flex-1 justify-center overflow-hidden rounded-sm ${isSelected ? 'border-2' : 'border'}`}

@@ -111,7 +111,7 @@ export function DraggableField({
             <FieldOutline
               field={field}
               color={color}
-              height={layout.height}
+              size={layout}
               isSelected={isSelected}
             />
           </Pressable>
