@@ -100,7 +100,7 @@ module.exports = {
     ),
     forbidImport(
       'flows-use-index',
-      { path: '^server/src/flows/' },
+      { path: '^server/src/flows/', pathNot: 'tables\\.ts$' },
       {
         path: '^server/src/modules/',
         pathNot: '^server/src/modules/[^/]+/index\\.ts$',

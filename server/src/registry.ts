@@ -1,5 +1,7 @@
 import { contactsFlow } from './flows/contacts';
 import { createWorkspaceHandler } from './flows/createWorkspace';
+import { deletionFlow } from './flows/deletion';
+import { exportFlow } from './flows/export';
 import { healthHandler } from './flows/health';
 import { signInHandler } from './flows/signIn';
 import { teamFlow } from './flows/team';
@@ -53,6 +55,8 @@ export const MODULES: readonly ServerModule[] = [
   agentModule,
   contactsFlow,
   teamFlow,
+  exportFlow,
+  deletionFlow,
   unsubscribeFlow,
   {
     handlers: [

@@ -1,6 +1,6 @@
 import { emailSchema, formatCount, idSchema } from '@worksprig/core/common';
 import { PLANS } from '@worksprig/core/workspaces';
-import { eq } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 import * as z from 'zod';
 import { createSignUpInvitation, users } from '../modules/accounts';
 import { checkDeliverability } from '../modules/campaigns';
@@ -62,6 +62,7 @@ export const ADMIN_COMMANDS: AdminCommand[] = [
       })
       .from(workspaces)
       .innerJoin(users, eq(users.id, workspaces.ownerId))
+      .where(isNull(workspaces.deletedAt))
       .orderBy(workspaces.createdAt);
     return [
       'id\tplan\tcredits\towner\tname',

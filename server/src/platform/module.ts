@@ -6,6 +6,7 @@ import type {
 import type { SQL } from 'drizzle-orm';
 import type { Router } from 'express';
 import type { Context, MemberContext, WorkspaceContext } from './context';
+import type { ErasedIdentity, MentionFinder } from './erasure/mentions';
 import type { Handler } from './http/handler';
 import type { Job } from './jobs/job';
 
@@ -49,6 +50,16 @@ export interface ServerModule {
     context: WorkspaceContext,
     userId: string,
   ): Promise<void>;
+  /** Stops this module's pending and public work, in the transaction that deletes the workspace. */
+  closeWorkspace?(context: WorkspaceContext): Promise<void>;
+  /**
+   * Removes deleted people from the text that this module stores. Runs in a job, outside a
+   * transaction. Returns those whom a record in use still needs; they are retried hourly.
+   */
+  eraseMentions?(
+    context: WorkspaceContext,
+    findMentions: MentionFinder,
+  ): Promise<ErasedIdentity[]>;
   /** Runs after a member has changed the time or place of a calendar event. */
   handleEventMove?(context: WorkspaceContext, eventId: string): Promise<void>;
   /** Runs before a member deletes a calendar event. */

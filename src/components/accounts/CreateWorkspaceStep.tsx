@@ -1,11 +1,13 @@
 import { updateProfile } from '@worksprig/core/accounts';
 import { createWorkspace } from '@worksprig/core/workspaces';
 import { FormikProvider } from 'formik';
+import { View } from 'react-native';
 import * as z from 'zod';
 import { useDataScope } from '../../context/DataScopeProvider';
 import { useUser } from '../../hooks/accounts/useSession';
 import { useSignOut } from '../../hooks/accounts/useSignOut';
 import { useForm } from '../../hooks/useForm';
+import { DeleteAccountLink } from '../privacy/DeleteAccountLink';
 import { Button, SubmitButton, TextField } from '../ui';
 import { AuthPage } from './AuthPage';
 
@@ -52,7 +54,10 @@ export function CreateWorkspaceStep() {
           operation={createWorkspace}
         />
       </FormikProvider>
-      <Button label="Sign out" variant="link" onPress={signOut} />
+      <View className="flex-row flex-wrap justify-between">
+        <DeleteAccountLink />
+        <Button label="Sign out" variant="link" onPress={signOut} />
+      </View>
     </AuthPage>
   );
 }

@@ -3,6 +3,7 @@ import {
   listReceivedInvitations,
   PLAN_LABELS,
 } from '@worksprig/core/workspaces';
+import { PrivacyCard } from '../../components/privacy/PrivacyCard';
 import { ProfileCard } from '../../components/settings/ProfileCard';
 import { ThemeCard } from '../../components/settings/ThemeCard';
 import { TwoColumns } from '../../components/settings/TwoColumns';
@@ -122,6 +123,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <>
             <ThemeCard />
             {accountCard}
+            <PrivacyCard />
             <Button
               label="Sign out"
               icon="logout"

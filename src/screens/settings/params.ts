@@ -8,6 +8,9 @@ export type SettingsParams = {
   ApiKeys: undefined;
   Security: undefined;
   NotificationSettings: undefined;
+  ExportData: undefined;
+  DeleteWorkspace: undefined;
+  DeleteAccount: undefined;
   Notifications: undefined;
   Referrals: undefined;
 };

@@ -72,5 +72,24 @@ export const settingsScreens: ScreensByDestination = {
         (await import('../notifications/NotificationSettingsScreen'))
           .NotificationSettingsScreen,
     ),
+    defineScreen(
+      'ExportData',
+      'settings/export',
+      async () =>
+        (await import('../privacy/ExportDataScreen')).ExportDataScreen,
+    ),
+    defineScreen(
+      'DeleteWorkspace',
+      'settings/delete-workspace',
+      async () =>
+        (await import('../privacy/DeleteWorkspaceScreen'))
+          .DeleteWorkspaceScreen,
+    ),
+    defineScreen(
+      'DeleteAccount',
+      'settings/delete-account',
+      async () =>
+        (await import('../privacy/DeleteAccountScreen')).DeleteAccountScreen,
+    ),
   ],
 };

@@ -9,6 +9,9 @@ import { createSampleInput, sendSample } from '../support/samples';
 const server = await startFullyConfiguredServer();
 const outsider = await server.createOwner({ credits: 1000 });
 
+// These delete the caller's session or membership, so a replay is refused before it is looked up.
+const REPLAY_REFUSAL_STATUSES = { me_delete: 401, workspaces_delete: 404 };
+
 async function hashTables() {
   const tables = await server.query(
     `select tablename from pg_tables where schemaname = 'public' and tablename <> 'rate_limits'`,
@@ -56,6 +59,18 @@ describe.each(PROTECTED_OPERATIONS)('$name', operation => {
       const response = await sendSample(owner, operation, input);
 
       expect(response.status, JSON.stringify(response.body)).toBe(200);
+    });
+  } else if (operation.name in REPLAY_REFUSAL_STATUSES) {
+    test('refuses a replay and changes nothing', async () => {
+      const { owner, input } = await createSample();
+      const headers = { 'Idempotency-Key': 'repeated-key' };
+      await owner.call(operation, input, { headers });
+      const tablesAfterFirstCall = await hashTables();
+
+      const response = await sendSample(owner, operation, input, headers);
+
+      expect(response.status).toBe(REPLAY_REFUSAL_STATUSES[operation.name]);
+      expect(await hashTables()).toEqual(tablesAfterFirstCall);
     });
   } else {
     test('acts once for a repeated idempotency key', async () => {

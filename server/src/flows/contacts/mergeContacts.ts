@@ -5,7 +5,6 @@ import {
   mergeContactFields,
 } from '@worksprig/core/contacts';
 import {
-  deleteContact,
   getContact,
   lockAddresses,
   updateContact,
@@ -13,6 +12,7 @@ import {
 } from '../../modules/contacts';
 import type { WorkspaceContext } from '../../platform/context';
 import { ValidationError } from '../../platform/errors';
+import { deleteContact } from './deleteContacts';
 
 const combinedFieldsSchema = contactFieldsSchema.pick({
   notes: true,

@@ -56,6 +56,7 @@ export const membershipHandlers = [
     await notifyUser(context, {
       ...MEMBERS_NOTICE,
       userId: workspace.ownerId,
+      subjectId: member.id,
       title: `${getUserName(member)} joined ${workspace.name}`,
       body: `${member.email} accepted your invitation.`,
     });
@@ -81,6 +82,7 @@ export const membershipHandlers = [
     await notifyUser(context, {
       ...MEMBERS_NOTICE,
       userId: workspace.ownerId,
+      subjectId: member.id,
       title: `${getUserName(member)} left ${workspace.name}`,
       body: 'Their follow-ups, shifts, booking pages and agreements have passed to you.',
     });

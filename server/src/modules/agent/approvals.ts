@@ -45,7 +45,7 @@ function listPendingSteps({ db }: Context, condition: SQL | undefined) {
       tool: agentSteps.tool,
       title: sql<string>`${agentSteps.log} ->> 'summary'`,
       createdAt: agentSteps.createdAt,
-      requester: { name: users.name, email: users.email },
+      requester: { id: users.id, name: users.name, email: users.email },
       totalCount: sql`count(*) over ()`.mapWith(Number),
     })
     .from(agentSteps)
@@ -103,6 +103,7 @@ export const notifyApproversJob = defineJob({
           await notifyUser(transaction, {
             userId: approver.id,
             kind: 'approval',
+            subjectId: step.requester.id,
             title: 'The agent needs your approval',
             body: `${action}. Asked by ${getUserName(step.requester)}.`,
             path: getRecordPath({ type: 'agentRun', id: step.runId }),

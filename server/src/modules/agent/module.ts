@@ -2,6 +2,7 @@ import * as operations from '@worksprig/core/agent';
 import { defineHandler } from '../../platform/http/handler';
 import type { ServerModule } from '../../platform/module';
 import { listPendingApprovals, notifyApproversJob } from './approvals';
+import { eraseRunMentions } from './erasure';
 import { advanceRunJob } from './runs/advanceJob';
 import { createRun } from './runs/createRun';
 import { getConversation, getRun, listRuns } from './runs/readRuns';
@@ -34,4 +35,6 @@ export const agentModule: ServerModule = {
   ],
   jobs: [advanceRunJob, expireRunsJob, notifyApproversJob],
   reassignMemberRecords: cancelMemberRuns,
+  eraseMentions: eraseRunMentions,
+  closeWorkspace: cancelMemberRuns,
 };

@@ -10,6 +10,7 @@ import {
   moveSignerLinks,
 } from './contactLinks';
 import { createAgreement, deleteAgreement, updateAgreement } from './drafts';
+import { eraseAgreementMentions } from './erasure';
 import { createPageImageSender } from './pageImages';
 import { registerSigningRoutes } from './pages/signingRoutes';
 import { registerVerificationRoute } from './pages/verificationRoute';
@@ -37,7 +38,12 @@ import {
   listAgreementTemplates,
   sendAgreementTemplate,
 } from './templates';
-import { correctSigner, remindSigner, voidAgreement } from './tracking';
+import {
+  correctSigner,
+  remindSigner,
+  voidAgreement,
+  voidOpenAgreements,
+} from './tracking';
 
 const signingHandlers = [
   defineHandler(operations.markViewedByLink, async (context, { token }) => {
@@ -112,4 +118,6 @@ export const agreementsModule: ServerModule = {
   listTimeline: listAgreementTimeline,
   moveContactRecords: moveSignerLinks,
   reassignMemberRecords: reassignAgreements,
+  eraseMentions: eraseAgreementMentions,
+  closeWorkspace: voidOpenAgreements,
 };

@@ -1,10 +1,14 @@
 import type * as operations from '@worksprig/core/agreements';
 import type { ParsedInput } from '@worksprig/core/common';
 import type { MemberContext, WorkspaceContext } from '../../platform/context';
-import { requireRow } from '../../platform/database/queries';
+import { matchWorkspace, requireRow } from '../../platform/database/queries';
 import { ConflictError } from '../../platform/errors';
 import { consumeFreeMailQuota, enqueueWorkspaceEmail } from '../workspaces';
-import { lockManagedAgreement, refreshOriginalReaders } from './access';
+import {
+  IS_OPEN,
+  lockManagedAgreement,
+  refreshOriginalReaders,
+} from './access';
 import { requireCurrentSigner } from './assertions';
 import { linkSignersToContacts } from './contactLinks';
 import { buildSearchText } from './drafts';
@@ -18,7 +22,7 @@ import {
 import { inviteSigner, sendReminder } from './notices';
 import { loadAgreement, updateAgreementRow, updateSignerRow } from './records';
 import { revokeSigningLinks } from './signingLinks';
-import type { AgreementRecord } from './tables';
+import { agreements, signers, type AgreementRecord } from './tables';
 
 export async function remindSigner(
   context: MemberContext,
@@ -84,7 +88,7 @@ export async function correctSigner(
 export async function markVoided(
   context: WorkspaceContext,
   agreement: AgreementRecord,
-  { reason, actorEmail }: { reason: string; actorEmail: string },
+  { reason, actorEmail }: { reason: string; actorEmail?: string },
 ): Promise<void> {
   await updateAgreementRow(context, agreement.id, {
     status: 'voided',
@@ -114,4 +118,24 @@ export async function voidAgreement(
     getClientIp(context),
   );
   return loadAgreement(context, id);
+}
+
+export async function voidOpenAgreements(
+  context: WorkspaceContext,
+): Promise<void> {
+  const { db, workspace } = context;
+  const rows = await db
+    .select({ id: agreements.id })
+    .from(agreements)
+    .where(matchWorkspace(context, agreements, IS_OPEN))
+    .for('update');
+  for (const { id } of rows) {
+    await markVoided(context, await loadAgreement(context, id), {
+      reason: `${workspace.name} has closed its workspace.`,
+    });
+  }
+  await db
+    .update(signers)
+    .set({ reminderDueAt: null })
+    .where(matchWorkspace(context, signers));
 }

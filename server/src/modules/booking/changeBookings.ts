@@ -1,7 +1,7 @@
 import type { BookingRequest } from '@worksprig/core/booking';
 import { eq } from 'drizzle-orm';
 import type { WorkspaceContext } from '../../platform/context';
-import { matchRecord } from '../../platform/database/queries';
+import { matchRecord, matchWorkspace } from '../../platform/database/queries';
 import { ConflictError } from '../../platform/errors';
 import { getInstant } from '../../platform/time/clock';
 import {
@@ -22,7 +22,7 @@ import {
 } from './readBookings';
 import { scheduleReminder } from './reminderJob';
 import { findUnsharedEventId, releaseSeat, takeSeat } from './seats';
-import { bookings, type BookingRow } from './tables';
+import { bookingPages, bookings, type BookingRow } from './tables';
 
 export function canGuestChange(
   { clock }: WorkspaceContext,
@@ -192,10 +192,15 @@ export async function cancelEventBookings(
   }
 }
 
-/** Cancels every booking that is not over and tells its guest, as before deleting a workspace. */
-export async function cancelUpcomingBookings(
+/** Deletes every page, then cancels each booking that is not over and tells its guest. */
+export async function closeBookingPages(
   context: WorkspaceContext,
 ): Promise<void> {
+  await lockCalendar(context);
+  await context.db
+    .update(bookingPages)
+    .set({ active: false, deletedAt: getInstant(context.clock) })
+    .where(matchWorkspace(context, bookingPages));
   for (const booking of await findBookings(
     context,
     matchView(context, 'upcoming'),

@@ -15,6 +15,7 @@ import { bookSlot } from './bookSlot';
 import {
   cancelBooking,
   cancelEventBookings,
+  closeBookingPages,
   moveEventBookings,
 } from './changeBookings';
 import { registerBookRoutes } from './guest/bookRoutes';
@@ -55,4 +56,5 @@ export const bookingModule: ServerModule = {
   reassignMemberRecords: reassignHostedPages,
   handleEventMove: moveEventBookings,
   handleEventDeletion: cancelEventBookings,
+  closeWorkspace: closeBookingPages,
 };

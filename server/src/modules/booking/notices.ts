@@ -116,6 +116,7 @@ export async function notifyHost(
   await notifyUser(context, {
     userId: host.id,
     kind: 'booking',
+    subjectId: booking.contactId,
     title,
     body: time,
     path,

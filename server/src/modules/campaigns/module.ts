@@ -15,6 +15,7 @@ import { getCampaign, listCampaigns } from './readCampaigns';
 import { getCampaignReport, listCampaignRecipients } from './report';
 import { startCampaignJob } from './sending/schedule';
 import {
+  cancelAllSends,
   resendCampaign,
   sendCampaign,
   stopCampaign,
@@ -61,4 +62,5 @@ export const campaignsModule: ServerModule = {
   },
   listTimeline: listCampaignTimeline,
   moveContactRecords: moveRecipientRecords,
+  closeWorkspace: cancelAllSends,
 };

@@ -2,6 +2,7 @@ import * as operations from '@worksprig/core/contactImports';
 import { defineHandler } from '../../platform/http/handler';
 import type { ServerModule } from '../../platform/module';
 import { createContactImport } from './createImport';
+import { eraseSkippedRowMentions } from './erasure';
 import { importContactsJob } from './importJob';
 import {
   deleteContactImport,
@@ -24,4 +25,5 @@ export const contactImportsModule: ServerModule = {
     defineHandler(operations.downloadSkippedRows, downloadSkippedRows),
   ],
   jobs: [importContactsJob, sweepImportsJob],
+  eraseMentions: eraseSkippedRowMentions,
 };

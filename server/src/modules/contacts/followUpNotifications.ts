@@ -47,6 +47,7 @@ async function notifyAssignee(
   await notifyUser(workspaceContext, {
     userId: followUp.assigneeId,
     kind: 'followUp',
+    subjectId: contact.id,
     title: `Follow up with ${getContactName(contact)}`,
     body: followUp.note || 'This follow-up is due.',
     path: getRecordPath({ type: 'contact', id: contact.id }),

@@ -5,7 +5,6 @@ export {
   recordBounce,
   unsubscribeAddress,
 } from './consent';
-export { deleteContact, deleteMatchingContacts } from './deleteContacts';
 export { exportContacts } from './exportContacts';
 export { contactsModule } from './module';
 export { getContact, listContacts, listCustomFieldNames } from './readContacts';

@@ -1,7 +1,6 @@
 import * as operations from '@worksprig/core/contacts';
 import { defineHandler } from '../../platform/http/handler';
 import type { ServerModule } from '../../platform/module';
-import { deleteContact } from './deleteContacts';
 import { exportContacts } from './exportContacts';
 import { notifyFollowUpJob } from './followUpNotifications';
 import { moveContactRecords } from './moveContactRecords';
@@ -42,7 +41,6 @@ export const contactsModule: ServerModule = {
     defineHandler(operations.listConsentHistory, listConsentHistory),
     defineHandler(operations.createContact, createContact),
     defineHandler(operations.updateContact, updateContact),
-    defineHandler(operations.deleteContact, deleteContact),
     defineHandler(operations.tagContacts, tagContacts),
     defineHandler(operations.listSegments, listSegments),
     defineHandler(operations.getSegment, getSegment),

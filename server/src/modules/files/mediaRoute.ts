@@ -8,6 +8,7 @@ import type { Context } from '../../platform/context';
 import { NotFoundError } from '../../platform/errors';
 import { sendDownload } from '../../platform/http/routes';
 import { hashToken } from '../../platform/tokens';
+import { createWorkspaceContext } from '../workspaces';
 import { resizeImage } from './images';
 import { signMediaPath } from './mediaUrls';
 import {
@@ -62,7 +63,7 @@ export function registerMediaRoute(router: Router, context: Context): void {
       throw new NotFoundError('file');
     }
     const file = await getFile(
-      { db: context.db, workspace: { id: workspaceId } },
+      await createWorkspaceContext(context, workspaceId),
       fileId,
     );
     const isSigned = hasValidSignature(context, request);

@@ -1,6 +1,7 @@
 import * as operations from '@worksprig/core/notifications';
 import { defineHandler } from '../../platform/http/handler';
 import type { ServerModule } from '../../platform/module';
+import { eraseNotificationMentions } from './erasure';
 import {
   listNotifications,
   markAllNotificationsRead,
@@ -21,4 +22,5 @@ export const notificationsModule: ServerModule = {
     defineHandler(operations.updateNotificationPreference, updatePreference),
   ],
   jobs: [sweepNotificationsJob],
+  eraseMentions: eraseNotificationMentions,
 };

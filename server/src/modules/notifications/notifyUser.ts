@@ -17,6 +17,8 @@ export interface NewNotification {
   body: string;
   /** The app route to open, usually from `getRecordPath`. */
   path: string;
+  /** The user or contact whom `title` or `body` names. */
+  subjectId?: string;
   /** Replaces the default email, which repeats the title and the body. */
   emailContent?: EmailContent;
   /** Sends no email, for a notice that is minor or that another email already covers. */

@@ -1,5 +1,12 @@
 import { NOTIFICATION_KINDS } from '@worksprig/core/notifications';
-import { boolean, index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { defineWorkspaceKey, instant } from '../../platform/database/columns';
 import { defineUserIdColumn } from '../accounts/tables';
 import { defineRecordColumns } from '../workspaces/tables';
@@ -14,6 +21,8 @@ export const notifications = pgTable(
     body: text().notNull(),
     /** The app route that the notification opens. */
     path: text().notNull(),
+    /** The user or contact whom the text names. Deleting them deletes the row. */
+    subjectId: uuid(),
     readAt: instant(),
   },
   table => [

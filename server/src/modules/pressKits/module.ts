@@ -1,6 +1,7 @@
 import * as operations from '@worksprig/core/pressKits';
 import { defineHandler } from '../../platform/http/handler';
 import type { ServerModule } from '../../platform/module';
+import { erasePressContacts } from './erasure';
 import {
   createPressKit,
   deletePressKit,
@@ -19,4 +20,5 @@ export const pressKitsModule: ServerModule = {
     defineHandler(operations.deletePressKit, deletePressKit),
   ],
   registerPages: registerPressRoutes,
+  eraseMentions: erasePressContacts,
 };

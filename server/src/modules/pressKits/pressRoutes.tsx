@@ -1,8 +1,7 @@
-import { Readable } from 'node:stream';
 import { slugSchema } from '@worksprig/core/common';
 import { and, eq } from 'drizzle-orm';
 import type { Router } from 'express';
-import { ZipFile } from 'yazl';
+import { streamArchive } from '../../platform/archive';
 import type { Context } from '../../platform/context';
 import { requireRow } from '../../platform/database/queries';
 import { sendDownload } from '../../platform/http/routes';
@@ -11,7 +10,7 @@ import type { RateLimit } from '../../platform/rateLimiter';
 import { HOUR_MS } from '../../platform/time/clock';
 import { buildFileDownload, streamFile } from '../files';
 import { createWorkspaceContext } from '../workspaces';
-import { listPressAssets, type PressAsset } from './pressAssets';
+import { listPressAssets } from './pressAssets';
 import { PressPage } from './PressPage';
 import { pressKits } from './tables';
 
@@ -45,26 +44,6 @@ async function loadPublicKit(context: Context, slug: string) {
   };
 }
 
-function streamArchive(context: Context, assets: PressAsset[]): Readable {
-  const archive = new ZipFile();
-  const output = archive.outputStream as Readable;
-  const abortArchive = (error: Error) => output.destroy(error);
-  archive.on('error', abortArchive);
-  for (const { file, fileName } of assets) {
-    const content = Readable.from(streamFile(context, file), {
-      objectMode: false,
-    }).on('error', abortArchive);
-    // The images are already compressed.
-    archive.addReadStream(content, fileName, {
-      compress: false,
-      size: file.size,
-      mtime: new Date(file.createdAt),
-    });
-  }
-  archive.end();
-  return output;
-}
-
 export function registerPressRoutes(router: Router, context: Context): void {
   router.get('/press/:slug', async (request, response) => {
     sendPage(
@@ -95,7 +74,13 @@ export function registerPressRoutes(router: Router, context: Context): void {
     await sendDownload(response, {
       fileName: `${kit.slug}-press-kit.zip`,
       contentType: 'application/zip',
-      content: streamArchive(context, assets),
+      content: streamArchive(
+        assets.map(({ file, fileName }) => ({
+          path: fileName,
+          content: streamFile(context, file),
+          isAlreadyCompressed: true,
+        })),
+      ),
     });
   });
 }

@@ -155,6 +155,7 @@ export async function notifyShiftDeclined(
   await notifyUser(context, {
     userId: ownerId,
     kind: 'shift',
+    subjectId: memberId,
     title: `${getUserName(await getUser(context, memberId))} declined a shift`,
     body: `${describeShift(shift, owner.timeZone)} is now unfilled.`,
     path: getRecordPath({ type: 'shift', id: shift.id }),

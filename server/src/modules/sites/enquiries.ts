@@ -35,6 +35,7 @@ export async function recordEnquiry(
   await notifyUser(context, {
     userId: workspace.ownerId,
     kind: 'enquiry',
+    subjectId: contact.id,
     title: `New enquiry from ${name.replace(/\s+/g, ' ')}`,
     body: message,
     path: getRecordPath({ type: 'contact', id: contact.id }),

@@ -9,6 +9,7 @@ import {
   deleteSite,
   publishSite,
   restoreSiteVersion,
+  unpublishAllSites,
   unpublishSite,
 } from './publishing';
 import { getSite, getSitePage, listSites } from './readSites';
@@ -45,4 +46,5 @@ export const sitesModule: ServerModule = {
   },
   listTimeline: listEnquiryTimeline,
   moveContactRecords: moveContactEnquiries,
+  closeWorkspace: unpublishAllSites,
 };

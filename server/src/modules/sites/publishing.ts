@@ -7,7 +7,11 @@ import {
 } from '@worksprig/core/sites';
 import { eq, max } from 'drizzle-orm';
 import type { WorkspaceContext } from '../../platform/context';
-import { matchRecord, requireRow } from '../../platform/database/queries';
+import {
+  matchRecord,
+  matchWorkspace,
+  requireRow,
+} from '../../platform/database/queries';
 import { ValidationError } from '../../platform/errors';
 import { setFileReferences } from '../files';
 import { lockSite } from './readSites';
@@ -63,6 +67,16 @@ export async function unpublishSite(
     publishedVersion: 0,
     hasUnpublishedChanges: true,
   });
+}
+
+export async function unpublishAllSites(
+  context: WorkspaceContext,
+): Promise<void> {
+  await context.db
+    .update(sites)
+    .set({ publishedVersion: 0 })
+    .where(matchWorkspace(context, sites));
+  siteEvents.emit('change');
 }
 
 export async function restoreSiteVersion(

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type {
   Context,
   MemberContext,
@@ -50,7 +50,7 @@ export async function createMemberContext(
   return { ...context, workspace, actor: { ...context.actor, ...rights } };
 }
 
-/** Scopes a job or a guest's request to a workspace. */
+/** Scopes a job or a guest's request to a workspace. Throws a 404 once it is deleted. */
 export async function createWorkspaceContext<C extends Context>(
   context: C,
   workspaceId: string,
@@ -58,7 +58,7 @@ export async function createWorkspaceContext<C extends Context>(
   const rows = await context.db
     .select(workspaceColumns)
     .from(workspaces)
-    .where(eq(workspaces.id, workspaceId));
+    .where(and(eq(workspaces.id, workspaceId), isNull(workspaces.deletedAt)));
   return { ...context, workspace: requireRow(rows, 'workspace') };
 }
 

@@ -37,6 +37,8 @@ export const workspaces = pgTable(
     /** The permanent key under which unsubscribed and bounced addresses are hashed. */
     addressKey: text().notNull().$defaultFn(generateToken),
     createdAt: instant().notNull(),
+    /** Set from the deletion until the purge removes the row. */
+    deletedAt: instant(),
   },
   table => [
     check('workspaces_balance_not_negative', sql`${table.creditBalance} >= 0`),

@@ -31,10 +31,10 @@ export async function cancelRun(
   return presentRun(context, await stopRun(context, id, context.actor.userId));
 }
 
-/** A run acts with its user's rights, so it cannot outlive their membership. */
+/** A run acts with its user's rights, so it cannot outlive their membership. Without `userId`, every member's runs stop. */
 export async function cancelMemberRuns(
   context: WorkspaceContext,
-  userId: string,
+  userId?: string,
 ): Promise<void> {
   const runs = await context.db
     .select({ id: agentRuns.id })
@@ -43,7 +43,7 @@ export async function cancelMemberRuns(
       matchWorkspace(
         context,
         agentRuns,
-        eq(agentRuns.userId, userId),
+        userId ? eq(agentRuns.userId, userId) : undefined,
         isNull(agentRuns.finishedAt),
       ),
     );

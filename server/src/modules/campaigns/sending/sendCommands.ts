@@ -5,11 +5,12 @@ import type {
   MemberContext,
   WorkspaceContext,
 } from '../../../platform/context';
+import { matchWorkspace } from '../../../platform/database/queries';
 import { ConflictError } from '../../../platform/errors';
 import { getInstant } from '../../../platform/time/clock';
 import { lockCampaign, matchCampaign, updateCampaignRow } from '../queries';
 import { getCampaign } from '../readCampaigns';
-import { campaignRecipients } from '../tables';
+import { campaignRecipients, campaigns } from '../tables';
 import { lockUnsentCampaign } from '../writeCampaigns';
 import { settleCharge } from './charges';
 import { finishCampaign } from './finishCampaign';
@@ -110,4 +111,18 @@ export async function resendCampaign(
   });
   await enqueueSendJob(context, id);
   return getCampaign(context, { id });
+}
+
+export async function cancelAllSends(context: WorkspaceContext): Promise<void> {
+  const { db, clock } = context;
+  await db
+    .update(campaigns)
+    .set({ status: 'draft', scheduledAt: null })
+    .where(
+      matchWorkspace(context, campaigns, eq(campaigns.status, 'scheduled')),
+    );
+  await db
+    .update(campaigns)
+    .set({ stoppedAt: getInstant(clock) })
+    .where(matchWorkspace(context, campaigns, eq(campaigns.status, 'sending')));
 }
