@@ -1,6 +1,12 @@
 import { findMissingSiteBlockFields, listSiteBlockFileIds } from '../blocks';
-import type { FieldErrors } from '../common';
-import type { SiteContent, SitePage } from './schemas';
+import { defineRequiredText, type FieldErrors } from '../common';
+import {
+  DUPLICATE_PATH_MESSAGE,
+  siteContentSchema,
+  sitePageSchema,
+  type SiteContent,
+  type SitePage,
+} from './schemas';
 
 /** A page without a title is named after its path. */
 export function getPageTitle({
@@ -29,21 +35,52 @@ export function listSiteFileIds({ theme, pages }: SiteContent): string[] {
   ].filter(fileId => fileId !== null);
 }
 
+function listMissingFields(pages: readonly SitePage[]) {
+  return pages.flatMap((page, pageIndex) =>
+    page.blocks.flatMap((block, blockIndex) =>
+      Object.entries(findMissingSiteBlockFields(block)).map(
+        ([field, message]) => ({
+          page,
+          fieldPath: `pages.${pageIndex}.blocks.${blockIndex}.${field}`,
+          message,
+        }),
+      ),
+    ),
+  );
+}
+
 /** What stops `pages` from being published, by field path. Each message names its page. */
 export function findPublishErrors(pages: readonly SitePage[]): FieldErrors {
   if (pages.length === 0) {
     return { pages: 'Add a page before you publish.' };
   }
-  const errors: FieldErrors = {};
-  pages.forEach((page, pageIndex) => {
-    page.blocks.forEach((block, blockIndex) => {
-      for (const [field, message] of Object.entries(
-        findMissingSiteBlockFields(block),
-      )) {
-        errors[`pages.${pageIndex}.blocks.${blockIndex}.${field}`] =
-          `${getPageTitle(page)} page: ${message}`;
-      }
-    });
+  return Object.fromEntries(
+    listMissingFields(pages).map(({ page, fieldPath, message }) => [
+      fieldPath,
+      `${getPageTitle(page)} page: ${message}`,
+    ]),
+  );
+}
+
+/** Content whose blocks have every field that publishing requires. */
+export const completeSiteContentSchema = siteContentSchema.superRefine(
+  ({ pages }, context) => {
+    for (const { fieldPath, message } of listMissingFields(pages)) {
+      context.addIssue({ code: 'custom', path: fieldPath.split('.'), message });
+    }
+  },
+);
+
+export function definePageSettingsSchema(otherPages: readonly SitePage[]) {
+  return sitePageSchema.omit({ blocks: true }).extend({
+    title: defineRequiredText(80),
+    path: sitePageSchema.shape.path.refine(
+      path => otherPages.every(page => page.path !== path),
+      DUPLICATE_PATH_MESSAGE,
+    ),
   });
-  return errors;
+}
+
+export function sumViews(rows: readonly { views: number }[]): number {
+  return rows.reduce((total, row) => total + row.views, 0);
 }

@@ -61,3 +61,18 @@ export function createSiteTheme(name: SiteTheme['name']): SiteTheme {
   const { color, font } = SITE_THEME_PRESETS[name];
   return { name, color, font, logoFileId: null, footerText: '' };
 }
+
+/** The colour and font follow the new theme, unless the user has chosen their own. */
+export function switchSiteTheme(
+  theme: SiteTheme,
+  name: SiteTheme['name'],
+): SiteTheme {
+  const previous = SITE_THEME_PRESETS[theme.name];
+  const next = SITE_THEME_PRESETS[name];
+  return {
+    ...theme,
+    name,
+    color: theme.color === previous.color ? next.color : theme.color,
+    font: theme.font === previous.font ? next.font : theme.font,
+  };
+}

@@ -19,7 +19,7 @@ export async function getSiteStats(
   const lastDate = getLocalDate(clock.now(), workspace.timeZone);
   const firstDate = addDays(lastDate, 1 - dayCount);
 
-  function sumViews(
+  function selectViewTotals(
     table: typeof siteStats | typeof siteReferrers,
     key: AnyPgColumn,
     limit: number,
@@ -41,9 +41,13 @@ export async function getSiteStats(
       .limit(limit);
   }
 
-  const dateRows = await sumViews(siteStats, siteStats.date, dayCount);
-  const pathRows = await sumViews(siteStats, siteStats.path, TOP_ROW_COUNT);
-  const hostRows = await sumViews(
+  const dateRows = await selectViewTotals(siteStats, siteStats.date, dayCount);
+  const pathRows = await selectViewTotals(
+    siteStats,
+    siteStats.path,
+    TOP_ROW_COUNT,
+  );
+  const hostRows = await selectViewTotals(
     siteReferrers,
     siteReferrers.host,
     TOP_ROW_COUNT,
