@@ -4,6 +4,7 @@ import type { Workspace } from '@worksprig/core/workspaces';
 import type { AuthClient } from '../../src/api/clients';
 import { CAMPAIGN_FIXTURES } from './campaignFixtures';
 import type { Fixtures } from './fixtureClient';
+import { buildAnalyticsFixture, buildHomeFixture } from './homeFixtures';
 import { TEAM_FIXTURES } from './teamFixtures';
 
 const createdAt = '2027-01-04T09:00:00.000Z';
@@ -64,6 +65,10 @@ export const FIXTURES: Fixtures = {
   credits_get: { balance: FIXTURE_WORKSPACE.creditBalance },
   agent_get: { isAvailable: true, autoApprove: false, currentRunId: null },
   agent_approvals_list: { count: 0, items: [], approverNames: [] },
+  home_get: () =>
+    buildHomeFixture({ balance: FIXTURE_WORKSPACE.creditBalance }),
+  analytics_get: buildAnalyticsFixture,
+  search_list: { items: [], truncatedTypes: [] },
   contacts_list: buildFixturePage(FIXTURE_CONTACT),
   contacts_get: FIXTURE_CONTACT,
   contacts_count: { total: 1, optedIn: 1 },

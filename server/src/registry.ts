@@ -1,8 +1,11 @@
+import { analyticsFlow } from './flows/analytics';
 import { contactsFlow } from './flows/contacts';
 import { createWorkspaceHandler } from './flows/createWorkspace';
 import { deletionFlow } from './flows/deletion';
 import { exportFlow } from './flows/export';
 import { healthHandler } from './flows/health';
+import { homeFlow } from './flows/home';
+import { searchFlow } from './flows/search';
 import { signInHandler } from './flows/signIn';
 import { teamFlow } from './flows/team';
 import { timelineHandler } from './flows/timeline';
@@ -53,6 +56,9 @@ export const MODULES: readonly ServerModule[] = [
   pressKitsModule,
   focusModule,
   agentModule,
+  homeFlow,
+  analyticsFlow,
+  searchFlow,
   contactsFlow,
   teamFlow,
   exportFlow,

@@ -12,6 +12,7 @@ import type { DesignsParams } from '../screens/designs/params';
 import type { FocusParams } from '../screens/focus/params';
 import type { MailingListsParams } from '../screens/mailingLists/params';
 import type { PressKitsParams } from '../screens/pressKits/params';
+import type { SearchParams } from '../screens/search/params';
 import type { SettingsParams } from '../screens/settings/params';
 import type { SitesParams } from '../screens/sites/params';
 
@@ -39,6 +40,7 @@ export type StackParams = {
   AgreementsParams &
   FocusParams &
   AgentParams &
+  SearchParams &
   AnalyticsParams;
 
 type RouteParams = StackParams & TabParams;

@@ -11,6 +11,7 @@ import { focusScreens } from '../screens/focus/routes';
 import { homeScreens } from '../screens/home/routes';
 import { mailingListsScreens } from '../screens/mailingLists/routes';
 import { pressKitsScreens } from '../screens/pressKits/routes';
+import { searchScreens } from '../screens/search/routes';
 import { settingsScreens } from '../screens/settings/routes';
 import { sitesScreens } from '../screens/sites/routes';
 import {
@@ -21,6 +22,7 @@ import {
 
 const AREAS = [
   homeScreens,
+  searchScreens,
   contactsScreens,
   settingsScreens,
   contactImportsScreens,

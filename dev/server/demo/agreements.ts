@@ -30,7 +30,7 @@ import { DEMO_OWNER_EMAIL, rewindClock, type Demo } from './demoWorkspace';
 
 const OWNER = { name: 'Maya Lindqvist', email: DEMO_OWNER_EMAIL };
 
-const GUEST_EVIDENCE: SigningTurn['evidence'] = {
+export const GUEST_EVIDENCE: SigningTurn['evidence'] = {
   channel: 'link',
   ipAddress: '203.0.113.24',
   userAgent:
@@ -49,7 +49,7 @@ const DRAWN_SIGNATURE = [
 ) as Stroke[];
 
 /** Stores the PDF of `document`, and returns a function that drafts an agreement from it. */
-async function prepareDocument(
+export async function prepareDocument(
   owner: MemberContext,
   document: DemoDocument,
   message: string,

@@ -78,3 +78,16 @@ export const WORKSHOP_CAMPAIGN: DemoCampaign = {
     },
   ],
 };
+
+export function buildNewsletter(subject: string, news: string): DemoCampaign {
+  return {
+    subject,
+    previewText: news,
+    blocks: [
+      { type: 'heading', text: subject },
+      { type: 'text', text: `${GREETING}\n\n${news}` },
+      { type: 'button', label: 'Book a call', url: `${SITE_URL}/book` },
+      { type: 'text', text: `Or see the [timetable](${SITE_URL}/timetable).` },
+    ],
+  };
+}

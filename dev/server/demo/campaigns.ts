@@ -31,6 +31,7 @@ import {
 } from '../../../server/src/platform/time/zones';
 import { drawBanner } from './campaignBanner';
 import {
+  buildNewsletter,
   RETREAT_CAMPAIGN,
   THANK_YOU_CAMPAIGN,
   TIMETABLE_CAMPAIGN,
@@ -136,6 +137,39 @@ async function seedSentCampaign(
 }
 
 export async function seedCampaigns({ owner }: Demo): Promise<void> {
+  await seedSentCampaign(
+    owner,
+    {
+      ...buildNewsletter(
+        'Meet Elena, our new teacher',
+        'Elena joins us from Turin, and will lead the beginners’ class.',
+      ),
+      segmentName: 'Active students',
+    },
+    52,
+  );
+  await seedSentCampaign(
+    owner,
+    {
+      ...buildNewsletter(
+        'Notes from the last retreat',
+        'Thank you for three slow days. The soup recipe is on our site.',
+      ),
+      segmentName: 'Retreat guests',
+    },
+    38,
+  );
+  await seedSentCampaign(
+    owner,
+    {
+      ...buildNewsletter(
+        'A first class, on us',
+        'Tell us what you need, and we’ll pick a class together.',
+      ),
+      segmentName: 'Bath, not yet on a retreat',
+    },
+    22,
+  );
   await seedSentCampaign(owner, THANK_YOU_CAMPAIGN, 9);
   await seedSentCampaign(owner, TIMETABLE_CAMPAIGN, 4);
   const { id } = await createDraft(rewindClock(owner, 2), RETREAT_CAMPAIGN);

@@ -5,6 +5,7 @@ import {
 } from '../../../server/src/platform/context';
 import { seedAgent } from './agent';
 import { seedAgreements } from './agreements';
+import { seedAnalytics } from './analytics';
 import { seedCalendar } from './calendar';
 import { seedCampaigns } from './campaigns';
 import { seedContactImports } from './contactImports';
@@ -30,6 +31,7 @@ const SEEDS: ((demo: Demo) => Promise<void>)[] = [
   seedDesigns,
   seedCampaigns,
   seedAgreements,
+  seedAnalytics,
   seedSites,
   seedFocus,
   seedAgent,

@@ -9,10 +9,10 @@ import { Button, Grid } from '../ui';
 import { ShiftCard } from './ShiftCard';
 
 /** What waits for the user, in any week: their unanswered shifts and, for the owner, the unfilled ones. */
-export function OpenShiftCards() {
+export function OpenShiftCards({ maxColumnCount = 2 }) {
   const from = formatIsoDate();
   const isOwner = useWorkspace().role === 'owner';
-  const columnCount = useIsWide() ? 2 : 1;
+  const columnCount = useIsWide() ? maxColumnCount : 1;
   const [isExpanded, setIsExpanded] = useState(false);
   const unfilledShifts = useShifts({ from, status: 'declined' }).data ?? [];
   const unansweredShifts =

@@ -1,14 +1,23 @@
-import { formatNumber, joinDetails } from '@worksprig/core/common';
-import { getCredits } from '@worksprig/core/credits';
+import { joinDetails } from '@worksprig/core/common';
 import dayjs from 'dayjs';
-import { DueFollowUpsFigure } from '../../components/contacts/followUps/DueFollowUpsFigure';
+import { lazy, Suspense } from 'react';
+import { FirstStepsCard } from '../../components/home/FirstStepsCard';
+import { HomeFigures } from '../../components/home/HomeFigures';
 import { ModuleTiles } from '../../components/home/ModuleTiles';
-import { SyncStatus } from '../../components/sync/SyncStatus';
+import { TodayCard } from '../../components/home/TodayCard';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
-import { FigureCard, Grid, Page, QueryView } from '../../components/ui';
+import { TwoColumns } from '../../components/settings/TwoColumns';
+import { SyncStatus } from '../../components/sync/SyncStatus';
+import { IconButton, Page, QueryView } from '../../components/ui';
 import { useUser, useWorkspace } from '../../hooks/accounts/useSession';
-import { useOperationQuery } from '../../hooks/useOperationQuery';
+import { useHome } from '../../hooks/home/useHome';
 import type { ScreenProps } from '../../navigation/routeParams';
+
+// Most days no shift is open, so the rota's code stays out of the first load.
+const OpenShiftCards = lazy(async () => ({
+  default: (await import('../../components/rota/OpenShiftCards'))
+    .OpenShiftCards,
+}));
 
 function formatGreeting(userName: string): string {
   const hour = dayjs().hour();
@@ -20,30 +29,50 @@ function formatGreeting(userName: string): string {
 export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
   const user = useUser();
   const workspace = useWorkspace();
-  const credits = useOperationQuery(getCredits, {});
+  const query = useHome();
+  const home = query.data;
 
   return (
     <Page
       title={formatGreeting(user.name)}
       subtitle={joinDetails(workspace.name, dayjs().format('ddd D MMMM'))}
-      actions={<NotificationBell />}
+      actions={
+        <>
+          <IconButton
+            icon="magnify"
+            label="Search"
+            onPress={() => navigation.navigate('Search')}
+          />
+          <NotificationBell />
+        </>
+      }
     >
-      <QueryView query={credits}>
-        {({ balance }) => (
-          <Grid columnCount={2}>
-            <FigureCard
-              label="Credits"
-              value={formatNumber(balance)}
-              icon="circle-multiple-outline"
-              status="success"
-              onPress={() => navigation.navigate('Credits')}
-            />
-            <DueFollowUpsFigure />
-          </Grid>
-        )}
-      </QueryView>
-      <ModuleTiles />
-      <SyncStatus />
+      <HomeFigures home={home} />
+      <TwoColumns
+        first={
+          <QueryView query={query}>
+            {data => (
+              <>
+                {data.firstSteps.length > 0 && (
+                  <FirstStepsCard steps={data.firstSteps} />
+                )}
+                <TodayCard home={data} />
+              </>
+            )}
+          </QueryView>
+        }
+        second={
+          <>
+            {home && home.openShifts.length > 0 && (
+              <Suspense>
+                <OpenShiftCards maxColumnCount={1} />
+              </Suspense>
+            )}
+            <ModuleTiles />
+            <SyncStatus />
+          </>
+        }
+      />
     </Page>
   );
 }

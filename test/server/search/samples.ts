@@ -1,0 +1,3 @@
+export const operationSamples = {
+  search_list: () => ({ q: 'harbour' }),
+};
