@@ -51,3 +51,5 @@ export function useWorkspaceEntry(workspaceId: string | undefined) {
     finishEntry,
   };
 }
+
+export type WorkspaceEntry = ReturnType<typeof useWorkspaceEntry>;
