@@ -9,7 +9,9 @@ import { useWorkspaceEntry } from './useWorkspaceEntry';
 const SignInScreen = lazy(async () => ({
   default: (await import('../screens/accounts/SignInScreen')).SignInScreen,
 }));
-const SignedInApp = lazy(async () => ({ default: (await import('./SignedInApp')).SignedInApp }));
+const SignedInApp = lazy(async () => ({
+  default: (await import('./SignedInApp')).SignedInApp,
+}));
 
 /** Shows sign-in, then workspace creation, then the app. A link that was opened first survives both. */
 export function SessionGate() {
@@ -22,7 +24,15 @@ export function SessionGate() {
   }
   return (
     <Suspense fallback={<LaunchView />}>
-      {session ? <SignedInApp session={session} workspaceId={workspaceId} entry={entry} /> : <SignInScreen linkUrl={entry.pendingUrl} />}
+      {session ? (
+        <SignedInApp
+          session={session}
+          workspaceId={workspaceId}
+          entry={entry}
+        />
+      ) : (
+        <SignInScreen linkUrl={entry.pendingUrl} />
+      )}
     </Suspense>
   );
 }

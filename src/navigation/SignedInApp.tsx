@@ -12,10 +12,20 @@ const WelcomeScreen = lazy(async () => ({
   default: (await import('../screens/accounts/WelcomeScreen')).WelcomeScreen,
 }));
 
-function WorkspaceGate({ session, children }: { session: Session; children: ReactNode }) {
+function WorkspaceGate({
+  session,
+  children,
+}: {
+  session: Session;
+  children: ReactNode;
+}) {
   const { error, refetch } = useAccountRefresh();
   if (!session.workspaces) {
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <LaunchView />;
+    return error ? (
+      <ErrorState error={error} onRetry={refetch} />
+    ) : (
+      <LaunchView />
+    );
   }
   return session.workspaces.length === 0 ? <WelcomeScreen /> : children;
 }
@@ -29,10 +39,18 @@ interface SignedInAppProps {
 export function SignedInApp({ session, workspaceId, entry }: SignedInAppProps) {
   const userId = session.user.id;
   return (
-    <DataScopeProvider key={`${userId} ${workspaceId}`} userId={userId} workspaceId={workspaceId}>
+    <DataScopeProvider
+      key={`${userId} ${workspaceId}`}
+      userId={userId}
+      workspaceId={workspaceId}
+    >
       <SwitchWorkspaceContext value={entry.switchWorkspace}>
         <WorkspaceGate session={session}>
-          <WorkspaceNavigator initialUrl={entry.pendingUrl} initialPath={entry.pendingPath} onReady={entry.finishEntry} />
+          <WorkspaceNavigator
+            initialUrl={entry.pendingUrl}
+            initialPath={entry.pendingPath}
+            onReady={entry.finishEntry}
+          />
         </WorkspaceGate>
       </SwitchWorkspaceContext>
     </DataScopeProvider>

@@ -85,8 +85,8 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   const [hosts] = useState<Confirm[]>([]);
   return (
     <HostStackContext value={hosts}>
-      <ConfirmHost />
       {children}
+      <ConfirmHost />
     </HostStackContext>
   );
 }

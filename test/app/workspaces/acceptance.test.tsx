@@ -5,7 +5,6 @@ import {
   FIXTURE_WORKSPACE,
 } from '../../../dev/app/fixtures';
 import { enterText, pressButton, renderApp } from '../support/renderApp';
-import { pressDialogButton } from './pressDialogButton';
 
 const apiKey = {
   id: '00000000-0000-4000-8000-0000000000a4',
@@ -39,7 +38,7 @@ test('acceptance check 11: revoking a key reaches the server and shows as revoke
   });
 
   await pressButton('Revoke Website');
-  await pressDialogButton('Revoke “Website”?', 'Revoke');
+  await pressButton('Revoke “Website”?', 'Revoke');
 
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
 });

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 import { FIXTURE_USER, FIXTURE_WORKSPACE } from '../../../dev/app/fixtures';
 import { enterText, pressButton, renderApp } from '../support/renderApp';
 import { MEMBER_FIXTURES } from './fixtures';
-import { pressDialogButton } from './pressDialogButton';
 
 test('the chosen theme is applied after a restart', async () => {
   const { unmount } = await renderApp('settings');
@@ -57,7 +56,7 @@ test('signing out ends the sign-in', async () => {
   const { services } = await renderApp('settings');
 
   await pressButton('Sign out');
-  await pressDialogButton('Sign out?', 'Sign out');
+  await pressButton('Sign out?', 'Sign out');
 
   expect(services.auth.signOut).toHaveBeenCalled();
 });
