@@ -7,6 +7,7 @@ import {
   type LineLayer,
   type ShapeLayer,
 } from './layerSchemas';
+import { measureText } from './textMeasurement';
 import { getFitScale } from './viewport';
 
 const LINE_LAYER_HEIGHT = 24;
@@ -61,9 +62,13 @@ export function createTextLayer(
     ),
     LAYER_RANGES.fontSize,
   );
+  const width = clampNumber(
+    measureText(text, 'Inter-Bold', fontSize) + fontSize,
+    { min: slideSize.width * 0.3, max: slideSize.width * 0.8 },
+  );
   return layerSchema.parse({
     type: 'text',
-    ...centerBox(slideSize, Math.round(slideSize.width * 0.8), fontSize),
+    ...centerBox(slideSize, Math.round(width), fontSize),
     props: {
       text,
       fontSize,

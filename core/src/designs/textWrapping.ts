@@ -17,19 +17,25 @@ function wrapParagraph(
   maxWidth: number,
   measureWidth: (text: string) => number,
 ): string[] {
-  const isTooWide = (text: string) => measureWidth(text.trimEnd()) > maxWidth;
+  const isWiderThan = (text: string, width: number) =>
+    text.trim() !== '' && measureWidth(text.trimEnd()) > width;
   const segments = (paragraph.match(SEGMENT_PATTERN) ?? []).flatMap(segment =>
-    isTooWide(segment) ? (segment.match(GRAPHEME_PATTERN) ?? []) : segment,
+    isWiderThan(segment, maxWidth)
+      ? (segment.match(GRAPHEME_PATTERN) ?? [])
+      : segment,
   );
 
   const lines: string[] = [];
   let line = '';
+  let remainingWidth = maxWidth;
   for (const segment of segments) {
-    if (line !== '' && segment.trim() !== '' && isTooWide(line + segment)) {
+    if (line !== '' && isWiderThan(segment, remainingWidth)) {
       lines.push(line);
       line = '';
+      remainingWidth = maxWidth;
     }
     line += segment;
+    remainingWidth -= measureWidth(segment);
   }
   return [...lines, line].map(text => text.trimEnd());
 }

@@ -64,7 +64,7 @@ export function useDesignEditor({
 
   /** Moves the selected layer `offset` steps towards the front. */
   function shiftLayer(offset: number) {
-    if (slide.layers[layerIndex + offset]) {
+    if (offset !== 0 && slide.layers[layerIndex + offset]) {
       dispatch({
         type: 'reorderLayer',
         fromIndex: layerIndex,

@@ -74,7 +74,7 @@ export function useDesigns({
 }
 
 export function useDesign(id: string) {
-  const { queryClient } = useDataScope();
+  const { queryClient, editQueue } = useDataScope();
   const queueState = useEditQueueState();
   const pendingEdits = queueState.pendingEdits.filter(
     edit => edit.recordId === id,
@@ -88,14 +88,22 @@ export function useDesign(id: string) {
   );
 
   // The queue may drop an accepted creation before the first read returns, which would close the editor.
-  const created = queueState.acceptedEdits.find(
-    edit => edit.recordId === id && edit.operationName === createDesign.name,
-  )?.output;
-  useEffect(() => {
-    queryClient.setQueryData(getQueryKey(getDesign, { id }), stored =>
-      stored ? undefined : created,
-    );
-  }, [queryClient, id, created]);
+  useEffect(
+    () =>
+      editQueue.subscribe(() => {
+        const creation = editQueue
+          .getState()
+          .acceptedEdits.find(
+            edit =>
+              edit.recordId === id && edit.operationName === createDesign.name,
+          );
+        const queryKey = getQueryKey(getDesign, { id });
+        if (creation && !queryClient.getQueryData(queryKey)) {
+          queryClient.setQueryData(queryKey, creation.output);
+        }
+      }),
+    [editQueue, queryClient, id],
+  );
 
   const design = useMemo<Design | undefined>(
     () => applyLocalEdits(id, data, queueState),

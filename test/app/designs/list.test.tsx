@@ -59,3 +59,15 @@ test('a custom size outside the limits shows an error', async () => {
     await screen.findByText('Enter a number from 16 to 4096.'),
   ).toBeOnTheScreen();
 });
+
+test('the design picker exports the chosen design and closes', async () => {
+  const app = await renderDesigns('agreements/new');
+  await pressButton('Use a design');
+
+  await pressButton('Bake sale');
+
+  expect(app.getInputs('designs_export')).toEqual([
+    { id: DESIGN.id, format: 'pdf' },
+  ]);
+  expect(screen.queryByText('Choose a design')).toBeNull();
+});

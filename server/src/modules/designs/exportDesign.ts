@@ -10,7 +10,7 @@ import {
 import sharp from 'sharp';
 import type { WorkspaceContext } from '../../platform/context';
 import { TooLargeError, ValidationError } from '../../platform/errors';
-import { getImages, readFileBytes, storeFile } from '../files';
+import { getImages, readFileBytes, storeFile, type FileRow } from '../files';
 import { getPageSize } from './pageSize';
 import { getDesign } from './readDesigns';
 import type { renderPdf } from './renderPdf';
@@ -21,8 +21,24 @@ type ExportInput = ParsedInput<typeof operations.exportDesign>;
 // Image pixels along the longer side of a PDF page, which is 300 dpi on A4.
 const PDF_IMAGE_RESOLUTION = 3508;
 const MAX_IMAGE_SIDE_LENGTH = 5000;
+// Bounds memory, and leaves one of libuv's four threads for other requests.
+const IMAGE_BATCH_SIZE = 3;
 
-/** Reads the images of `slides` one at a time, each reduced to the largest size at which it is drawn. */
+async function readResizedImage(
+  context: WorkspaceContext,
+  file: FileRow,
+  width: number,
+) {
+  return sharp(await readFileBytes(context, file))
+    .resize(Math.min(width, MAX_IMAGE_SIDE_LENGTH), MAX_IMAGE_SIDE_LENGTH, {
+      fit: 'inside',
+      withoutEnlargement: true,
+    })
+    .jpeg({ quality: 88, force: false })
+    .toBuffer();
+}
+
+/** Reads the images of `slides`, each reduced to the largest size at which it is drawn. */
 async function loadImages(
   context: WorkspaceContext,
   slides: Slide[],
@@ -42,26 +58,30 @@ async function loadImages(
     );
   }
 
+  const files = [
+    ...(await getImages(context, [...drawnWidths.keys()])).values(),
+  ];
   const images = new Map<string, Uint8Array>();
-  let totalBytes = 0;
-  for (const [fileId, file] of await getImages(context, [
-    ...drawnWidths.keys(),
-  ])) {
-    const bytes = await sharp(await readFileBytes(context, file))
-      .resize(
-        Math.min(drawnWidths.get(fileId)!, MAX_IMAGE_SIDE_LENGTH),
-        MAX_IMAGE_SIDE_LENGTH,
-        { fit: 'inside', withoutEnlargement: true },
-      )
-      .jpeg({ quality: 88, force: false })
-      .toBuffer();
-    totalBytes += bytes.length;
+  for (let index = 0; index < files.length; index += IMAGE_BATCH_SIZE) {
+    await Promise.all(
+      files
+        .slice(index, index + IMAGE_BATCH_SIZE)
+        .map(async file =>
+          images.set(
+            file.id,
+            await readResizedImage(context, file, drawnWidths.get(file.id)!),
+          ),
+        ),
+    );
+    const totalBytes = [...images.values()].reduce(
+      (total, bytes) => total + bytes.length,
+      0,
+    );
     if (totalBytes > LIMITS.pdfBytes) {
       throw new TooLargeError(
         'The images in this design come to more than 50 MB. Remove some, or split the design in two.',
       );
     }
-    images.set(fileId, bytes);
   }
   return images;
 }

@@ -1,19 +1,19 @@
-import { replaceById, type Size } from '@worksprig/core/designs';
+import type { Size } from '@worksprig/core/designs';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import Svg, { G, Path, Rect } from 'react-native-svg';
+import { Path, Rect } from 'react-native-svg';
 import { useCanvasGesture } from '../../../hooks/designs/useCanvasGesture';
 import type { DesignEditor } from '../../../hooks/designs/useDesignEditor';
 import { useViewport } from '../../../hooks/designs/useViewport';
 import { useThemeColors } from '../../../theme/useThemeColors';
 import { Badge, IconButton } from '../../ui';
-import { SlideScene } from '../scene/SlideScene';
+import { CanvasArtwork, CanvasSvg } from './CanvasArtwork';
 import { SelectionOverlay, SnapGuides } from './SelectionOverlay';
 
 function CanvasSurface({ editor, area }: { editor: DesignEditor; area: Size }) {
   const colors = useThemeColors();
-  const { slide, slideSize } = editor;
+  const { slideSize } = editor;
   const viewportControls = useViewport(slideSize, area);
   const { gesture, preview } = useCanvasGesture(editor, viewportControls);
   const { viewId, viewport, isZoomed, resetViewport } = viewportControls;
@@ -32,54 +32,41 @@ function CanvasSurface({ editor, area }: { editor: DesignEditor; area: Size }) {
           collapsable={false}
           className="flex-1"
           // Otherwise a browser follows the tap with a click, which would close a sheet that the tap opened.
-          onTouchEnd={event => event.preventDefault()}
+          onTouchEnd={event => event.cancelable && event.preventDefault()}
         >
-          <View className="pointer-events-none web:[text-rendering:geometricPrecision]">
-            <Svg width={area.width} height={area.height}>
-              <G transform={`translate(${x} ${y}) scale(${scale})`}>
-                <SlideScene
-                  slide={
-                    preview
-                      ? {
-                          ...slide,
-                          layers: replaceById(slide.layers, preview.layer),
-                        }
-                      : slide
-                  }
-                  slideSize={slideSize}
-                  imageWidth={1280}
-                  croppingLayerId={
-                    editor.isCropping ? editor.selectedLayer?.id : undefined
-                  }
-                />
-              </G>
-              {/* Covers whatever extends past the slide. */}
-              <Path
-                d={`M0 0H${area.width}V${area.height}H0Z M${x} ${y}h${width}v${height}h${-width}Z`}
-                fillRule="evenodd"
-                fill={colors.raised}
+          <CanvasArtwork
+            editor={editor}
+            activeLayer={activeLayer}
+            viewport={viewport}
+            area={area}
+          />
+          <CanvasSvg area={area}>
+            {/* Covers whatever extends past the slide. */}
+            <Path
+              d={`M0 0H${area.width}V${area.height}H0Z M${x} ${y}h${width}v${height}h${-width}Z`}
+              fillRule="evenodd"
+              fill={colors.raised}
+            />
+            <Rect
+              testID="slide-bounds"
+              x={x}
+              y={y}
+              width={width}
+              height={height}
+              fill="none"
+              stroke={colors.outline}
+            />
+            {preview?.guides && (
+              <SnapGuides
+                guides={preview.guides}
+                viewport={viewport}
+                area={area}
               />
-              <Rect
-                testID="slide-bounds"
-                x={x}
-                y={y}
-                width={width}
-                height={height}
-                fill="none"
-                stroke={colors.outline}
-              />
-              {preview?.guides && (
-                <SnapGuides
-                  guides={preview.guides}
-                  viewport={viewport}
-                  area={area}
-                />
-              )}
-              {activeLayer && (
-                <SelectionOverlay layer={activeLayer} viewport={viewport} />
-              )}
-            </Svg>
-          </View>
+            )}
+            {activeLayer && (
+              <SelectionOverlay layer={activeLayer} viewport={viewport} />
+            )}
+          </CanvasSvg>
         </View>
       </GestureDetector>
       {editor.isCropping && (

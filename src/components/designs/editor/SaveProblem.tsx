@@ -1,4 +1,3 @@
-import { joinDetails } from '@worksprig/core/common';
 import {
   designSchema,
   findDifferingSlideIndex,
@@ -58,10 +57,10 @@ function buildPreview(
   const slideCount = design.slides.length;
   const index = Math.min(slideIndex, slideCount - 1);
   return {
-    caption: joinDetails(
-      caption,
-      slideCount > 1 && `Slide ${index + 1} of ${slideCount}`,
-    ),
+    caption:
+      slideCount > 1
+        ? `${caption}\nSlide ${index + 1} of ${slideCount}`
+        : caption,
     preview: (
       <View className="h-44 bg-raised p-2">
         <FittedSlidePicture slide={design.slides[index]!} slideSize={design} />

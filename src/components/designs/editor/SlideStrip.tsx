@@ -93,7 +93,7 @@ export function SlideStrip({ editor }: { editor: DesignEditor }) {
   useEffect(() => {
     const itemWidth = getThumbnailArea(slideSize).width + THUMBNAIL_SPACING;
     list.current?.scrollToOffset({
-      offset: Math.max(0, slideIndex - 1) * itemWidth,
+      offset: Math.max(0, slideIndex - 0.5) * itemWidth,
     });
   }, [slideIndex, slideSize]);
 

@@ -19,7 +19,11 @@ interface PropertiesProps {
   onRename(): void;
 }
 
-function listLayerActions(editor: DesignEditor, layer: Layer): MenuAction[] {
+function listLayerActions(
+  editor: DesignEditor,
+  layer: Layer,
+  extraActions: MenuAction[] = [],
+): MenuAction[] {
   return [
     {
       label: 'Duplicate',
@@ -36,11 +40,32 @@ function listLayerActions(editor: DesignEditor, layer: Layer): MenuAction[] {
       icon: 'arrange-send-backward',
       onPress: () => editor.shiftLayer(-1),
     },
+    ...extraActions,
     {
       label: 'Delete',
       icon: 'trash-can-outline',
       isDestructive: true,
       onPress: () => editor.dispatch({ type: 'deleteLayer' }),
+    },
+  ];
+}
+
+/** Shortcuts for a phone, where each single step means opening the menu again. */
+function listStackEndActions(
+  { slide: { layers }, shiftLayer }: DesignEditor,
+  layer: Layer,
+): MenuAction[] {
+  const index = layers.indexOf(layer);
+  return [
+    {
+      label: 'Bring to front',
+      icon: 'arrow-up',
+      onPress: () => shiftLayer(layers.length - 1 - index),
+    },
+    {
+      label: 'Send to back',
+      icon: 'arrow-down',
+      onPress: () => shiftLayer(-index),
     },
   ];
 }
@@ -136,7 +161,11 @@ export function PropertiesBar(props: PropertiesProps) {
           <ActionMenu
             label="Layer actions"
             title={getLayerName(layer)}
-            actions={listLayerActions(editor, layer)}
+            actions={listLayerActions(
+              editor,
+              layer,
+              listStackEndActions(editor, layer),
+            )}
           />
         </View>
       )}

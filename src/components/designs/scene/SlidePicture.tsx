@@ -31,7 +31,7 @@ export function SlidePicture({
       >
         <SlideScene
           slide={slide}
-          slideSize={slideSize}
+          backgroundSize={slideSize}
           imageWidth={width > MAX_THUMBNAIL_WIDTH ? 2048 : 640}
         />
       </Svg>

@@ -13,7 +13,7 @@ import { SceneText } from './SceneText';
 interface NodeViewProps {
   node: SceneNode;
   imageWidth: ImageWidth;
-  showsCroppedArea: boolean;
+  showsCroppedArea?: boolean;
 }
 
 function NodeView({
@@ -48,33 +48,30 @@ const MemoizedNodeView = memo(NodeView);
 
 interface SlideSceneProps {
   slide: Slide;
-  slideSize: Size;
+  /** Omit it to draw the layers without the background. */
+  backgroundSize?: Size;
   /** The pixel width at which to download images. */
   imageWidth: ImageWidth;
-  croppingLayerId?: string;
+  showsCroppedArea?: boolean;
 }
 
 /** The SVG elements of a slide, in the design's own pixels. */
 export function SlideScene({
   slide,
-  slideSize,
-  imageWidth,
-  croppingLayerId,
+  backgroundSize,
+  ...imageProps
 }: SlideSceneProps) {
   return (
     <>
-      <Rect
-        width={slideSize.width}
-        height={slideSize.height}
-        fill={slide.background}
-      />
-      {layOutSlide(slide).map(node => (
-        <MemoizedNodeView
-          key={node.layerId}
-          node={node}
-          imageWidth={imageWidth}
-          showsCroppedArea={node.layerId === croppingLayerId}
+      {backgroundSize && (
+        <Rect
+          width={backgroundSize.width}
+          height={backgroundSize.height}
+          fill={slide.background}
         />
+      )}
+      {layOutSlide(slide).map(node => (
+        <MemoizedNodeView key={node.layerId} node={node} {...imageProps} />
       ))}
     </>
   );
