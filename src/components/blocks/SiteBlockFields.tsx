@@ -14,7 +14,7 @@ import { ListField } from './ListField';
 
 /** A link to one of the site's pages, or to anywhere else. */
 export function SiteLinkField(props: FieldProps) {
-  const { pages } = useFormikContext<SiteContent>().values;
+  const { pages = [] } = useFormikContext<Partial<SiteContent>>().values;
   const { value, setValue } = useFormField<string | undefined>(props.name);
   return (
     <View className="gap-2">
