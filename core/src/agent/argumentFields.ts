@@ -6,7 +6,6 @@ type SimpleFieldKind =
   | 'longText'
   | 'email'
   | 'phone'
-  | 'url'
   | 'number'
   | 'minutes'
   | 'boolean'
@@ -25,6 +24,10 @@ type SimpleFieldKind =
   | 'audience'
   | 'mailingList'
   | 'blocks'
+  | 'siteBlocks'
+  | 'pages'
+  | 'images'
+  | 'links'
   | 'windows'
   | 'questions';
 
@@ -54,6 +57,7 @@ export const ARGUMENT_FIELDS: Record<string, ArgumentField> = {
   name: { label: 'Name', kind: 'text' },
   title: { label: 'Title', kind: 'text' },
   slug: { label: 'Link name', kind: 'text' },
+  path: { label: 'Address', kind: 'text' },
 
   firstName: { label: 'First name', kind: 'text' },
   lastName: { label: 'Last name', kind: 'text' },
@@ -139,6 +143,18 @@ export const ARGUMENT_FIELDS: Record<string, ArgumentField> = {
 
   signers: { label: 'Signers', kind: 'list', itemLabel: 'Signer' },
   message: { label: 'Message', kind: 'longText' },
+
+  blocks: { label: 'Content', kind: 'siteBlocks' },
+  pages: { label: 'Pages', kind: 'pages' },
+
+  bio: { label: 'Bio', kind: 'longText' },
+  logos: { label: 'Logos', kind: 'images' },
+  assets: { label: 'Images', kind: 'images' },
+  links: { label: 'Links', kind: 'links' },
+  contactName: { label: 'Press contact', kind: 'text' },
+  contactEmail: { label: 'Press email', kind: 'email' },
+  contactPhone: { label: 'Press phone', kind: 'phone' },
+  isPublic: { label: 'Public page', kind: 'boolean' },
 };
 
 /** The fields that `values` has, in display order. */

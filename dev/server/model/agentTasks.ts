@@ -172,6 +172,40 @@ export const AGENT_TASKS: ScriptedTask[] = [
     buildReply: () => 'The poster is in Design, ready to edit or export.',
   },
   {
+    pattern: /open day page/i,
+    steps: [
+      {
+        tool: 'sites_list',
+        title: 'Find the site',
+        buildArguments: () => ({ limit: 1 }),
+      },
+      {
+        tool: 'sites_save_page',
+        title: 'Write the page',
+        buildArguments: exchanges => ({
+          id: getFoundRecord(exchanges)?.id,
+          path: '/open-day',
+          title: 'Open day',
+          blocks: [
+            {
+              type: 'hero',
+              heading: 'Come to our open day',
+              text: 'Free taster sessions all day. Bring a friend.',
+            },
+            { type: 'enquiry', heading: 'Save your place' },
+          ],
+        }),
+      },
+      {
+        tool: 'sites_publish',
+        title: 'Publish the site',
+        buildArguments: exchanges => ({ id: getFoundRecord(exchanges)?.id }),
+      },
+    ],
+    notFoundReply: 'You have no site yet. Start one in Sites.',
+    buildReply: () => 'The open day page is live.',
+  },
+  {
     pattern: /send my latest draft/i,
     steps: [
       {

@@ -11,6 +11,7 @@ const SUGGESTIONS: [task: string, icon: IconName][] = [
   [SUGGESTED_TASKS.reportCampaign, 'chart-line'],
   [SUGGESTED_TASKS.remindSigner, 'draw-pen'],
   [SUGGESTED_TASKS.designPoster, 'palette-outline'],
+  [SUGGESTED_TASKS.publishPage, 'web'],
   [SUGGESTED_TASKS.sendDraft, 'send-outline'],
 ];
 

@@ -147,6 +147,27 @@ describe('the approval card', () => {
     expect(screen.getByText('ada@example.com')).toBeOnTheScreen();
   });
 
+  test('shows only the blocks of a page that change', async () => {
+    const buildPage = price => ({
+      blocks: [
+        { type: 'heading', text: 'Prices' },
+        { type: 'cards', cards: [{ title: 'Class', text: price }] },
+      ],
+    });
+    const preview = {
+      before: buildPage('£10'),
+      after: buildPage('£12'),
+      contactCount: 0,
+    };
+    await renderRun(() =>
+      buildRun({ steps: [buildStep({ tool: 'sites_save_page', preview })] }),
+    );
+
+    expect(await screen.findByText('£10')).toBeOnTheScreen();
+    expect(screen.getByText('£12')).toBeOnTheScreen();
+    expect(screen.queryByText('Prices')).toBeNull();
+  });
+
   test('approves the revision that it shows', async () => {
     const step = buildStep({ revision: 3 });
     const app = await renderRun(() => buildRun({ steps: [step] }), {
@@ -239,6 +260,9 @@ describe('the edit form', () => {
       questions: ['Any injuries?'],
       mailingListId: null,
       active: true,
+      blocks: [{ type: 'heading', text: 'Prices' }],
+      logos: [],
+      links: ['https://example.com'],
     };
     const app = await openForm(values);
 

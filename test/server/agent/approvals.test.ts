@@ -16,6 +16,7 @@ import {
   listSegments,
 } from '@worksprig/core/contacts';
 import { listNotifications } from '@worksprig/core/notifications';
+import { saveSitePage } from '@worksprig/core/sites';
 import { removeMember } from '@worksprig/core/workspaces';
 import { describe, expect, test } from 'vitest';
 import { createDevServices } from '../../../dev/server/devServices';
@@ -24,6 +25,7 @@ import { runOperation } from '../../../server/src/platform/http/execute';
 import { openContext } from '../../../server/src/server';
 import { createSampleCampaign } from '../campaigns/samples';
 import { createSampleContact, OPTED_IN } from '../contacts/samples';
+import { createPublishedSite } from '../sites/samples';
 import { operationSamples } from '../support/samples';
 import {
   buildTagReply,
@@ -299,6 +301,23 @@ describe('a send', () => {
     );
     expect((await settleRun(owner, run.id)).status).toBe('awaiting_approval');
   });
+});
+
+test('a publish shows only the pages that change, and a later edit of the draft makes a new revision', async () => {
+  const owner = await createOwner();
+  const { id } = await createPublishedSite(owner);
+  await owner.call(saveSitePage, { id, path: '/prices' });
+  const { steps } = await startRun(
+    owner,
+    buildToolReply('sites_publish', { id }),
+  );
+  expect(steps[0].preview.after.pages).toMatchObject([{ path: '/prices' }]);
+
+  await owner.call(saveSitePage, { id, path: '/unfinished' });
+
+  expect(await owner.send(approveAgentStep, { id: steps[0].id })).toMatchObject(
+    { status: 409, body: { current: { revision: 2, status: 'pending' } } },
+  );
 });
 
 describe('a member without the right to approve', () => {

@@ -32,12 +32,6 @@ const SOLUTIONS = {
     },
   }),
   deleteSpam: () => ({ contacts_delete_selected: { select: { tag: 'spam' } } }),
-  createSegment: () => ({
-    segments_create: {
-      name: 'Trials',
-      rules: [{ field: 'tag', op: 'has', value: 'trial' }],
-    },
-  }),
   addFollowUp: ({ contacts, getInstant }) => ({
     follow_ups_create: { contactId: contacts.tom.id, dueAt: getInstant(1, 9) },
   }),
@@ -77,8 +71,20 @@ const SOLUTIONS = {
   draftCampaign: ({ segment }) => ({
     campaigns_create: { subject: 'Just for you', segmentId: segment.id },
   }),
-  renameCampaign: ({ campaign }) => ({
-    campaigns_update: { id: campaign.id, subject: 'Autumn timetable' },
+  publishPage: ({ site: { id } }) => ({
+    sites_save_page: {
+      id,
+      path: '/prices',
+      blocks: [{ type: 'text', text: 'A class costs £12.' }],
+    },
+    sites_publish: { id },
+  }),
+  createPressKit: () => ({
+    press_kits_create: {
+      title: 'Harbour Studio',
+      slug: 'harbour',
+      bio: 'We opened in 2018.',
+    },
   }),
   sendCampaign: ({ campaign }) => ({ campaigns_send: { id: campaign.id } }),
   scheduleCampaign: ({ campaign, getInstant }) => ({

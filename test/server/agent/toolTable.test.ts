@@ -49,7 +49,12 @@ const AUTO_APPROVED_FOR_OWNER_TOOLS = [
   'shifts_copy_week',
 ];
 // Shown as the card's target or audience, or replaced by its revision.
-const UNLISTED_ARGUMENTS = ['id', 'expectedRevision', 'contactIds'];
+const UNLISTED_ARGUMENTS = [
+  'id',
+  'expectedRevision',
+  'draftVersion',
+  'contactIds',
+];
 
 /** Hashes every row of a workspace, except those that a run writes without approval. */
 async function hashRecords(workspace) {

@@ -10,6 +10,7 @@ import {
   tagContacts,
   updateContact,
 } from '@worksprig/core/contacts';
+import { getSitePage, publishSite } from '@worksprig/core/sites';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createSampleCampaign } from '../campaigns/samples';
@@ -18,6 +19,7 @@ import {
   createSampleFollowUp,
   OPTED_IN,
 } from '../contacts/samples';
+import { createSampleSite } from '../sites/samples';
 import {
   buildTagReply,
   buildToolReply,
@@ -186,6 +188,31 @@ test('a created contact is kept once it has a follow-up', async () => {
   expect((await undoStep(owner, step)).skipped).toMatchObject([
     { name: 'ada@example.com' },
   ]);
+});
+
+test.each([
+  ['removed from the draft', false],
+  ['kept once it is live', true],
+])('an added page is %s', async (_description, isPublished) => {
+  const owner = await createOwner();
+  const { id } = await createSampleSite(owner);
+  const page = { id, path: '/prices' };
+  const step = await runApprovedWrite(
+    owner,
+    buildToolReply('sites_save_page', {
+      ...page,
+      blocks: [{ type: 'hero', heading: 'Prices' }],
+    }),
+  );
+  if (isPublished) {
+    await owner.call(publishSite, { id });
+  }
+
+  await undoStep(owner, step);
+
+  expect((await owner.send(getSitePage, page)).status).toBe(
+    isPublished ? 200 : 404,
+  );
 });
 
 test('a step that has not run cannot be undone', async () => {

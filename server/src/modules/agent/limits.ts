@@ -5,11 +5,11 @@ export const APPROVAL_TIMEOUT_MS = DAY_MS;
 export const MAX_STEP_COUNT = 20;
 export const MAX_RUN_CREDITS = 60;
 export const MAX_REPAIR_COUNT = 2;
-export const MAX_ANSWER_TOKENS = 1000;
+export const MAX_ANSWER_TOKENS = 2000;
 /** For messages and tools. The rest of a request fits in what remains of 12,000 bytes. */
 export const MAX_PROMPT_BYTES = 11_600;
 /** The hold for the largest prompt with the longest answer. */
-export const MAX_CALL_CREDITS = 5;
+export const MAX_CALL_CREDITS = 6;
 
 export const FAILURE_DETAILS = {
   run_timeout: 'The agent stopped because the task took more than 10 minutes.',

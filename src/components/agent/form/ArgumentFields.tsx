@@ -5,13 +5,15 @@ import {
   type ArgumentField,
   type ToolArguments,
 } from '@worksprig/core/agent';
-import type { ContentBlock } from '@worksprig/core/blocks';
+import type { ContentBlock, SiteBlock } from '@worksprig/core/blocks';
 import { MAX_CAMPAIGN_BLOCK_COUNT } from '@worksprig/core/campaigns';
+import { MAX_PAGE_BLOCK_COUNT } from '@worksprig/core/sites';
 import {
   BlockEditor,
   CONTENT_BLOCK_DEFINITIONS,
   TextInserterContext,
 } from '../../blocks';
+import { SITE_BLOCK_DEFINITIONS } from '../../blocks/siteBlockDefinitions';
 import { DaysOffField } from '../../booking/DaysOffField';
 import {
   MailingListField,
@@ -29,7 +31,13 @@ import {
   TextField,
 } from '../../ui';
 import { TimeZoneField } from '../../workspaces/TimeZoneField';
-import { CustomValueFields, ListField, RulesField } from './CollectionFields';
+import {
+  CustomValueFields,
+  ImagesField,
+  LinksField,
+  ObjectListField,
+  RulesField,
+} from './CollectionFields';
 import { AttendeesField, ContactField, MemberField } from './PeopleFields';
 import { SelectionField } from './SelectionField';
 import { DateOrInstantField, SendTimeField } from './TimeFields';
@@ -50,7 +58,6 @@ function ArgumentInput({
     case 'text':
     case 'email':
     case 'phone':
-    case 'url':
       return <TextField {...props} kind={field.kind} />;
     case 'longText':
       return <TextField {...props} multiline />;
@@ -109,9 +116,24 @@ function ArgumentInput({
           />
         </TextInserterContext>
       );
+    case 'siteBlocks':
+      return (
+        <BlockEditor<SiteBlock>
+          {...props}
+          definitions={SITE_BLOCK_DEFINITIONS}
+          maxBlockCount={MAX_PAGE_BLOCK_COUNT}
+        />
+      );
+    case 'pages':
+      // Only the card of a publish has them. No tool takes them as an argument.
+      return null;
+    case 'images':
+      return <ImagesField {...props} />;
+    case 'links':
+      return <LinksField {...props} />;
     case 'list':
       return (
-        <ListField
+        <ObjectListField
           {...props}
           itemLabel={field.itemLabel}
           renderItem={(item, path) => (

@@ -4,17 +4,22 @@ import {
   type CustomFields,
   type SegmentRule,
 } from '@worksprig/core/contacts';
+import { PRESS_KIT_LIMITS } from '@worksprig/core/pressKits';
 import type { ReactNode } from 'react';
 import { useCustomFieldNames } from '../../../hooks/contacts/useContacts';
 import { useFormField } from '../../../hooks/useFormField';
+import { AddImageButtons } from '../../blocks/AddImageButtons';
+import { ListField } from '../../blocks/ListField';
 import { RuleCard } from '../../contacts/segments/RuleCard';
 import { createRule } from '../../contacts/segments/ruleOptions';
 import {
   Button,
   Card,
   FieldFrame,
+  FileImage,
   IconButton,
   Input,
+  TextField,
   type FieldProps,
 } from '../../ui';
 
@@ -57,17 +62,18 @@ export function RulesField() {
   );
 }
 
-interface ListFieldProps extends FieldProps {
+interface ObjectListFieldProps extends FieldProps {
   itemLabel: string;
   renderItem(item: ToolArguments, path: string): ReactNode;
 }
 
-export function ListField({
+/** Its items can be edited or removed. */
+export function ObjectListField({
   name,
   label,
   itemLabel,
   renderItem,
-}: ListFieldProps) {
+}: ObjectListFieldProps) {
   const { value: items, error, setValue } = useFormField<ToolArguments[]>(name);
   if (items.length === 0 && !error) {
     return null;
@@ -93,5 +99,53 @@ export function ListField({
         </Card>
       ))}
     </FieldFrame>
+  );
+}
+
+export function ImagesField(props: FieldProps) {
+  return (
+    <ListField<string>
+      {...props}
+      itemName="image"
+      maxCount={PRESS_KIT_LIMITS.assets}
+      hasTallItems
+      renderItem={(fileId, index) => (
+        <FileImage
+          fileId={fileId}
+          label={`Image ${index + 1}`}
+          resizeMode="contain"
+          className="h-24"
+        />
+      )}
+      renderAddButton={addImage => (
+        <AddImageButtons label="Add image" onAdd={addImage} />
+      )}
+    />
+  );
+}
+
+export function LinksField(props: FieldProps) {
+  return (
+    <ListField<string>
+      {...props}
+      itemName="link"
+      maxCount={PRESS_KIT_LIMITS.links}
+      hasTallItems
+      renderItem={(_url, index) => (
+        <TextField
+          name={`${props.name}.${index}`}
+          label={`Link ${index + 1}`}
+          kind="url"
+        />
+      )}
+      renderAddButton={addLink => (
+        <Button
+          label="Add link"
+          icon="plus"
+          variant="secondary"
+          onPress={() => addLink('')}
+        />
+      )}
+    />
   );
 }

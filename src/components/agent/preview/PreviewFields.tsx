@@ -4,11 +4,13 @@ import {
   type ArgumentField,
   type StepReference,
 } from '@worksprig/core/agent';
+import type { SiteBlock } from '@worksprig/core/blocks';
 import { tagContacts } from '@worksprig/core/contacts';
 import { createDesignFromTemplate } from '@worksprig/core/designs';
+import type { SitePage } from '@worksprig/core/sites';
 import { View } from 'react-native';
-import { Text } from '../../ui';
-import { BlockList } from './BlockList';
+import { FileImage, Text } from '../../ui';
+import { BlockChanges, PageChanges } from './BlockChanges';
 import { DesignPreview } from './DesignPreview';
 import { formatArgument } from './formatArgument';
 
@@ -21,16 +23,26 @@ interface FieldChangeProps {
   references: StepReference[];
 }
 
-function BlocksChange({ field: { label }, before, after }: FieldChangeProps) {
+function ImageList({ label, fileIds }: { label: string; fileIds: string[] }) {
   return (
-    <>
-      {Array.isArray(before) && (
-        <BlockList label={`${label} before`} blocks={before} />
-      )}
-      {Array.isArray(after) && (
-        <BlockList label={before ? `${label} after` : label} blocks={after} />
-      )}
-    </>
+    <View className="flex-row gap-3">
+      <Text variant="small" tone="muted" className="w-24">
+        {label}
+      </Text>
+      <View className="flex-1 flex-row flex-wrap gap-2">
+        {fileIds.length === 0 && <Text variant="small">None</Text>}
+        {fileIds.map((fileId, index) => (
+          <FileImage
+            key={index}
+            fileId={fileId}
+            label={`Image ${index + 1}`}
+            width={320}
+            resizeMode="contain"
+            className="h-14 w-14"
+          />
+        ))}
+      </View>
+    </View>
   );
 }
 
@@ -69,6 +81,39 @@ function ValueChange({ field, before, after, references }: FieldChangeProps) {
   );
 }
 
+function FieldChange(props: FieldChangeProps) {
+  const { field, before, after } = props;
+  switch (field.kind) {
+    case 'blocks':
+    case 'siteBlocks':
+      return (
+        <BlockChanges
+          label={field.label}
+          before={before as SiteBlock[] | undefined}
+          after={after as SiteBlock[]}
+        />
+      );
+    case 'pages':
+      return (
+        <PageChanges
+          before={before as SitePage[]}
+          after={after as SitePage[]}
+        />
+      );
+    case 'images':
+      return (
+        <>
+          {Array.isArray(before) && (
+            <ImageList label={`${field.label} before`} fileIds={before} />
+          )}
+          <ImageList label={field.label} fileIds={after as string[]} />
+        </>
+      );
+    default:
+      return <ValueChange {...props} />;
+  }
+}
+
 /** Each field of a write, with its value before and after. */
 export function PreviewFields({
   step: { tool, args, preview, targets },
@@ -83,19 +128,15 @@ export function PreviewFields({
   return (
     <View className="gap-2">
       {tool === createDesignFromTemplate.name && <DesignPreview args={args} />}
-      {listArgumentFields({ ...before, ...after }).map(field => {
-        const FieldChange =
-          field.kind === 'blocks' ? BlocksChange : ValueChange;
-        return (
-          <FieldChange
-            key={field.name}
-            field={field}
-            before={before[field.name]}
-            after={after[field.name]}
-            references={targets?.references ?? []}
-          />
-        );
-      })}
+      {listArgumentFields({ ...before, ...after }).map(field => (
+        <FieldChange
+          key={field.name}
+          field={field}
+          before={before[field.name]}
+          after={after[field.name]}
+          references={targets?.references ?? []}
+        />
+      ))}
     </View>
   );
 }

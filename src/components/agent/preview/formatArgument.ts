@@ -74,6 +74,7 @@ export function formatArgument(
     case 'tags':
       return (value as string[]).join(', ');
     case 'questions':
+    case 'links':
       return (value as string[]).join('\n');
     case 'member':
     case 'contact':

@@ -85,12 +85,13 @@ export function buildEarlierRunMessages(
 ): ModelMessage[] {
   const stepLines = steps.map(({ tool, status, undoneAt, log }) => {
     const records = log.links.map(({ id, name }) => ({ id, name }));
-    return `[${tool} ${undoneAt ? 'undone' : status}: ${JSON.stringify({ summary: log.summary, records })}]`;
+    return `[Result of ${tool}, ${undoneAt ? 'undone' : status}: ${JSON.stringify({ summary: log.summary, records })}]`;
   });
   const outcome =
     run.reply ?? run.failure?.detail ?? 'The user stopped this task.';
   return [
-    { role: 'user', content: run.prompt },
-    { role: 'assistant', content: [...stepLines, outcome].join('\n') },
+    // In its own message, the model would imitate these lines instead of calling tools.
+    { role: 'user', content: [run.prompt, ...stepLines].join('\n') },
+    { role: 'assistant', content: outcome },
   ];
 }

@@ -9,8 +9,10 @@ import { CONTACT_SELECTION_TOOLS } from './contactSelections';
 import { DESIGN_TOOLS } from './designs';
 import { EVENT_TOOLS } from './events';
 import { FOLLOW_UP_TOOLS } from './followUps';
+import { PRESS_KIT_TOOLS } from './pressKits';
 import { SEGMENT_TOOLS } from './segments';
 import { SHIFT_TOOLS } from './shifts';
+import { SITE_TOOLS } from './sites';
 import type { WriteTool } from './writeTool';
 
 export const WRITE_TOOLS = [
@@ -24,6 +26,8 @@ export const WRITE_TOOLS = [
   ...BOOKING_PAGE_TOOLS,
   ...DESIGN_TOOLS,
   ...AGREEMENT_TOOLS,
+  ...SITE_TOOLS,
+  ...PRESS_KIT_TOOLS,
 ];
 
 export function listToolOperations({

@@ -18,6 +18,10 @@ const TRUSTED_READS = [
   'booking_pages_get',
   'booking_pages_list_slots',
   'agreements_list_templates',
+  'sites_list',
+  'sites_get_page',
+  'press_kits_list',
+  'press_kits_get',
 ];
 
 /** Whether the output of a read can hold text that someone outside the workspace wrote. */

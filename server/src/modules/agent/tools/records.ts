@@ -26,6 +26,7 @@ const NAME_FIELDS = [
   'rotaName',
   'tag',
   'email',
+  'path',
 ];
 const MAX_LINK_COUNT = 5;
 

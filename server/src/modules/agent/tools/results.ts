@@ -30,7 +30,7 @@ interface SizeLimits {
 }
 
 const DECREASING_LIMITS: SizeLimits[] = [
-  { listLength: 25, textLength: 2000 },
+  { listLength: 31, textLength: 2000 },
   { listLength: 15, textLength: 300 },
   { listLength: 5, textLength: 120 },
   { listLength: 2, textLength: 60 },
@@ -147,7 +147,13 @@ export function describeWriteOutput(
 }
 
 function describeRecord(record: Record<string, unknown>): string {
-  const { stats, slots, total, contactCount } = record;
+  const { stats, slots, days, total, contactCount } = record;
+  if (Array.isArray(days)) {
+    return formatCount(
+      days.reduce((sum, day) => sum + day.views, 0),
+      'view',
+    );
+  }
   if (Array.isArray(slots)) {
     return formatCount(slots.length, 'free time');
   }
