@@ -1,6 +1,8 @@
 import { ALIGNMENT_FRACTIONS, type FontName } from '@worksprig/core/designs';
 import type PDFDocument from 'pdfkit';
-import { splitIntoFontRuns } from './fontRuns';
+import { splitIntoFontRuns, type FontRun } from './fontRuns';
+
+const DEFAULT_FONT_NAME = 'Inter-Regular';
 
 export interface LineStyle {
   fontSize: number;
@@ -15,21 +17,17 @@ export interface LinePosition {
   align?: keyof typeof ALIGNMENT_FRACTIONS;
 }
 
-function layOutLine(
-  text: string,
-  { fontSize, fontName = 'Inter-Regular' }: LineStyle,
-) {
-  const runs = splitIntoFontRuns(text, fontName).map(run => ({
-    ...run,
-    width:
-      (run.font.layout(run.text).advanceWidth / run.font.unitsPerEm) * fontSize,
-  }));
-  return { runs, width: runs.reduce((total, run) => total + run.width, 0) };
+function measureRun({ font, text }: FontRun, fontSize: number): number {
+  return (font.layout(text).advanceWidth / font.unitsPerEm) * fontSize;
 }
 
 /** The width that `drawLine` gives `text`, in the units of `fontSize`. */
 export function measureLine(text: string, style: LineStyle): number {
-  return layOutLine(text, style).width;
+  const { fontSize, fontName = DEFAULT_FONT_NAME } = style;
+  return splitIntoFontRuns(text, fontName).reduce(
+    (width, run) => width + measureRun(run, fontSize),
+    0,
+  );
 }
 
 /** Draws one line of selectable text, in any mix of scripts, in the document's current fill colour. */
@@ -38,8 +36,13 @@ export function drawLine(
   text: string,
   options: LineStyle & LinePosition,
 ): void {
-  const { runs, width } = layOutLine(text, options);
-  let runX = options.x - width * ALIGNMENT_FRACTIONS[options.align ?? 'left'];
+  const { x, align = 'left', fontName = DEFAULT_FONT_NAME } = options;
+  const runs = splitIntoFontRuns(text, fontName);
+  // Measuring costs as much as drawing, so it is done only where a position depends on it.
+  let runX =
+    align === 'left'
+      ? x
+      : x - measureLine(text, options) * ALIGNMENT_FRACTIONS[align];
   for (const run of runs) {
     // pdfkit accepts a parsed fontkit font, which its type declarations omit.
     document.font(
@@ -52,6 +55,8 @@ export function drawLine(
       // Without `features`, pdfkit lays out each word separately, always from left to right.
       features: [],
     });
-    runX += run.width;
+    if (run !== runs.at(-1)) {
+      runX += measureRun(run, options.fontSize);
+    }
   }
 }
