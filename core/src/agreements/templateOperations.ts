@@ -99,7 +99,7 @@ export const deleteAgreementTemplate = defineOperation({
 export const sendAgreementTemplate = defineOperation({
   name: 'agreements_send_template',
   summary:
-    'Send an agreement from the template with this id; signers fill its open roles in order',
+    'Send an agreement from a template; id is the template’s, and signers fill its open roles in order',
   method: 'POST',
   path: '/agreement-templates/{id}/send',
   access: 'member',

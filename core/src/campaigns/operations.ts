@@ -157,7 +157,7 @@ export const sendCampaignTest = defineOperation({
 
 export const sendCampaign = defineOperation({
   name: 'campaigns_send',
-  summary: 'Send a campaign now, or schedule it with scheduledAt',
+  summary: 'Send or schedule a campaign; without scheduledAt it goes now',
   method: 'POST',
   path: '/campaigns/{id}/send',
   access: 'member',

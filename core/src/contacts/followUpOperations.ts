@@ -45,7 +45,8 @@ export const getFollowUp = defineOperation({
 
 export const createFollowUp = defineOperation({
   name: 'follow_ups_create',
-  summary: 'Add a follow-up to a contact, assigned to the caller by default',
+  summary:
+    'Add a follow-up to a contact; it is assigned to the caller by default',
   method: 'POST',
   path: '/follow-ups',
   access: 'member',

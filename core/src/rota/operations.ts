@@ -87,7 +87,7 @@ export const createShifts = defineOperation({
 export const copyPreviousWeek = defineOperation({
   name: 'shifts_copy_week',
   summary:
-    'Copy the shifts of the seven days before weekStart into the week that it starts',
+    'Copy the previous week’s shifts; weekStart is the first day of the week to fill',
   method: 'POST',
   path: '/shifts/copy-week',
   access: 'member',
