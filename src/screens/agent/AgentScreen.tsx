@@ -6,6 +6,7 @@ import { AgentStart } from '../../components/agent/AgentStart';
 import { Conversation } from '../../components/agent/Conversation';
 import { OtherApprovalsRow } from '../../components/agent/PendingApprovals';
 import { IconButton, Page, QueryView } from '../../components/ui';
+import { useWorkspace } from '../../hooks/accounts/useSession';
 import { useAgentChat } from '../../hooks/agent/useAgentChat';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useOperationQuery } from '../../hooks/useOperationQuery';
@@ -13,6 +14,7 @@ import type { ScreenProps } from '../../navigation/routeParams';
 
 export function AgentScreen({ navigation, route }: ScreenProps<'Agent'>) {
   const isWide = useIsWide();
+  const { canApproveAgent } = useWorkspace();
   const agent = useOperationQuery(getAgent, {});
   // Undefined follows the server, so a task begun on another device shows here.
   const [chosenRunId, setChosenRunId] = useState<string | null>();
@@ -65,7 +67,7 @@ export function AgentScreen({ navigation, route }: ScreenProps<'Agent'>) {
           subtitle={
             autoApprove
               ? 'Auto-approve is on'
-              : 'Changes wait for your approval'
+              : `Changes wait for ${canApproveAgent ? 'your ' : ''}approval`
           }
           actions={actions}
         >

@@ -1,12 +1,15 @@
 import { createAgentRun, SUGGESTED_TASKS } from '@worksprig/core/agent';
+import { sendCampaign } from '@worksprig/core/campaigns';
 import { listContacts } from '@worksprig/core/contacts';
 import { getCredits } from '@worksprig/core/credits';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { seedEvaluationWorkspace } from '../../../bench/agent/evaluationWorkspace';
 import { parseCalls } from '../../../server/src/modules/agent/model/parseCalls';
 import { listToolOperations } from '../../../server/src/modules/agent/tools/catalogue';
 import { getLocalDate } from '../../../server/src/platform/time/zones';
 import { createSampleEvent } from '../calendar/samples';
+import { createSampleCampaign } from '../campaigns/samples';
 import {
   buildTagReply,
   buildToolReply,
@@ -278,6 +281,39 @@ test('tagging an event’s attendees costs at most 8 credits, and passes no cont
   expect((await owner.call(getCredits)).balance).toBe(1000 - run.creditsUsed);
   expect(JSON.stringify(model.requests)).not.toContain(attendeeIds[0]);
 });
+
+test.each(Object.values(SUGGESTED_TASKS))(
+  'the stand-in plays “%s” to its end',
+  async prompt => {
+    const owner = await createOwner();
+    const { contacts } = await seedEvaluationWorkspace(owner);
+    await createSampleEvent(owner, {
+      title: 'Open day',
+      start: '2097-03-14T10:00:00Z',
+      end: '2097-03-14T16:00:00Z',
+      attendeeIds: [contacts.nora.id],
+    });
+    await owner.call(sendCampaign, {
+      id: (await createSampleCampaign(owner)).id,
+    });
+
+    let run = await settleRun(
+      owner,
+      (await owner.call(createAgentRun, { prompt })).id,
+    );
+    while (run.status === 'awaiting_approval') {
+      run = await approveLastStep(owner, run);
+    }
+
+    expect(run.status).toBe('done');
+    expect(new Set(run.steps.map(step => step.status))).toEqual(
+      new Set(['done']),
+    );
+    expect(model.requests.at(-1).messages[0].content).toContain(
+      'No planned step remains',
+    );
+  },
+);
 
 test('a list goes back as its count and a short sample', async () => {
   const owner = await createOwner();

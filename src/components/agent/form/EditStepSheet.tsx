@@ -22,7 +22,9 @@ export function EditStepSheet({ step, stepForm, onClose }: EditStepSheetProps) {
     schema: toolArgumentsSchema,
     initialValues: stepForm.values,
     async onSubmit(args) {
-      await call(editAgentStep, { id: step.id, args });
+      if (form.dirty) {
+        await call(editAgentStep, { id: step.id, args });
+      }
       onClose();
     },
   });

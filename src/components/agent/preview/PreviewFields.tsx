@@ -3,16 +3,19 @@ import {
   type AgentStep,
   type ArgumentField,
   type StepReference,
+  type ToolArguments,
 } from '@worksprig/core/agent';
 import type { SiteBlock } from '@worksprig/core/blocks';
 import { tagContacts } from '@worksprig/core/contacts';
 import { createDesignFromTemplate } from '@worksprig/core/designs';
 import type { SitePage } from '@worksprig/core/sites';
 import { View } from 'react-native';
-import { FileImage, Text } from '../../ui';
+import { FileImage, Row, RowGroup, Text } from '../../ui';
 import { BlockChanges, PageChanges } from './BlockChanges';
 import { DesignPreview } from './DesignPreview';
-import { formatArgument } from './formatArgument';
+import { describeListItem, formatArgument } from './formatArgument';
+
+const MAX_INLINE_TEXT_LENGTH = 36;
 
 interface FieldChangeProps {
   field: ArgumentField;
@@ -58,12 +61,14 @@ function ValueChange({ field, before, after, references }: FieldChangeProps) {
     return null;
   }
   const isChanged = oldText !== newText;
+  const isInline =
+    Math.max(oldText.length, newText.length) <= MAX_INLINE_TEXT_LENGTH;
   return (
-    <View className="flex-row gap-3">
-      <Text variant="small" tone="muted" className="w-24">
+    <View className={isInline ? 'flex-row gap-3' : ''}>
+      <Text variant="small" tone="muted" className={isInline ? 'w-24' : ''}>
         {field.label}
       </Text>
-      <View className="flex-1">
+      <View className={isInline ? 'flex-1' : ''}>
         {isChanged && (
           <Text variant="small" tone="muted">
             Was: {oldText || 'none'}
@@ -99,6 +104,14 @@ function FieldChange(props: FieldChangeProps) {
           before={before as SitePage[]}
           after={after as SitePage[]}
         />
+      );
+    case 'list':
+      return (
+        <RowGroup>
+          {(after as ToolArguments[]).map((item, index) => (
+            <Row key={index} {...describeListItem(item, props.references)} />
+          ))}
+        </RowGroup>
       );
     case 'images':
       return (

@@ -34,15 +34,26 @@ function formatNames(ids: string[], references: StepReference[]): string {
   return names.join(', ') + remainder;
 }
 
-function formatListItem(
-  item: ToolArguments,
+function formatRange(start: string, end: string): string {
+  return dayjs(start).isSame(end, 'day')
+    ? `${formatDateOrInstant(start)}–${formatTime(end)}`
+    : `${formatDateOrInstant(start)} to ${formatDateOrInstant(end)}`;
+}
+
+/** The first field of a list item is its title. A time range takes the subtitle for itself. */
+export function describeListItem(
+  { start, end, ...item }: ToolArguments,
   references: StepReference[],
-): string {
-  return joinDetails(
-    ...listArgumentFields(item).map(field =>
-      formatArgument(field, item[field.name], references),
-    ),
+) {
+  const [first = '', ...others] = listArgumentFields(item).map(field =>
+    formatArgument(field, item[field.name], references),
   );
+  return start && end
+    ? {
+        title: joinDetails(first, ...others),
+        subtitle: formatRange(String(start), String(end)),
+      }
+    : { title: first, subtitle: joinDetails(...others) };
 }
 
 /** `value` in words, or an empty string for no value. The server has validated it for `field`. */
@@ -98,12 +109,6 @@ export function formatArgument(
         .map(
           ({ weekday, from, to }) =>
             `${dayjs().day(weekday).format('dddd')} ${from}–${to}`,
-        )
-        .join('\n');
-    case 'list':
-      return (value as ToolArguments[])
-        .map(
-          (item, index) => `${index + 1}. ${formatListItem(item, references)}`,
         )
         .join('\n');
     default:
