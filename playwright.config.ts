@@ -14,6 +14,8 @@ export default defineConfig({
   use: {
     launchOptions: CHROMIUM_LAUNCH_OPTIONS,
     viewport: PHONE_VIEWPORT,
+    // Precaching the app takes longer than most tests. The offline tests allow it.
+    serviceWorkers: 'block',
     locale: 'en-GB',
     timezoneId: 'Europe/London',
     actionTimeout: 20_000,

@@ -20,6 +20,8 @@ import {
   test,
 } from './support/fixtures';
 
+test.use({ serviceWorkers: 'allow' });
+
 const EXPECTED_DESIGNS = {
   'Keep mine': {
     'Bake sale': ['star'],

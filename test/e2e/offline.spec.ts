@@ -12,6 +12,8 @@ import {
   test,
 } from './support/fixtures';
 
+test.use({ serviceWorkers: 'allow' });
+
 async function openInstalledApp(page) {
   const owner = await server.createOwner();
   const contact = await createSampleContact(owner, {

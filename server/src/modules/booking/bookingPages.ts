@@ -10,12 +10,12 @@ import type {
 import { queryPage } from '../../platform/database/paging';
 import {
   definePreparedQuery,
-  mapConstraintError,
+  mapSlugConflict,
   matchRecord,
   matchWorkspace,
   requireRow,
 } from '../../platform/database/queries';
-import { ConflictError, ProblemError } from '../../platform/errors';
+import { ProblemError } from '../../platform/errors';
 import { getInstant } from '../../platform/time/clock';
 import {
   getMailingList,
@@ -31,16 +31,9 @@ import {
 } from './tables';
 
 const RECORD_NAME = 'booking page';
-const SLUG_TAKEN_MESSAGE = 'This link is taken. Try another.';
 const IS_NOT_DELETED = isNull(bookingPages.deletedAt);
 
-const mapDuplicateSlug = mapConstraintError(
-  UNIQUE_SLUG_CONSTRAINT,
-  () =>
-    new ConflictError('slug_taken', SLUG_TAKEN_MESSAGE, {
-      errors: { slug: SLUG_TAKEN_MESSAGE },
-    }),
-);
+const mapDuplicateSlug = mapSlugConflict(UNIQUE_SLUG_CONSTRAINT);
 
 const preparePageBySlugQuery = definePreparedQuery(db =>
   db

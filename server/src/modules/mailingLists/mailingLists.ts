@@ -8,12 +8,11 @@ import { arrayContains, countDistinct, eq, gt, isNull } from 'drizzle-orm';
 import type { WorkspaceContext } from '../../platform/context';
 import { queryNewestRows } from '../../platform/database/paging';
 import {
-  mapConstraintError,
+  mapSlugConflict,
   matchRecord,
   matchWorkspace,
   requireRow,
 } from '../../platform/database/queries';
-import { ConflictError } from '../../platform/errors';
 import { getInstant } from '../../platform/time/clock';
 import { contacts } from '../contacts';
 import { buildRecordValues } from '../workspaces';
@@ -24,15 +23,8 @@ import {
   type MailingListRow,
 } from './tables';
 
-const SLUG_TAKEN_MESSAGE = 'This link is taken. Try another.';
 
-const mapDuplicateSlug = mapConstraintError(
-  UNIQUE_SLUG_CONSTRAINT,
-  () =>
-    new ConflictError('slug_taken', SLUG_TAKEN_MESSAGE, {
-      errors: { slug: SLUG_TAKEN_MESSAGE },
-    }),
-);
+const mapDuplicateSlug = mapSlugConflict(UNIQUE_SLUG_CONSTRAINT);
 
 export async function addListDetails(
   context: WorkspaceContext,

@@ -3,25 +3,17 @@ import type * as operations from '@worksprig/core/pressKits';
 import type { WorkspaceContext } from '../../platform/context';
 import { queryNewestRows } from '../../platform/database/paging';
 import {
-  mapConstraintError,
+  mapSlugConflict,
   matchRecord,
   matchWorkspace,
   requireRow,
 } from '../../platform/database/queries';
-import { ConflictError } from '../../platform/errors';
 import { getImages, setFileReferences } from '../files';
 import { buildRecordValues } from '../workspaces';
 import { pressKits, UNIQUE_SLUG_CONSTRAINT, type PressKitRow } from './tables';
 
-const SLUG_TAKEN_MESSAGE = 'This link is taken. Try another.';
 
-const mapDuplicateSlug = mapConstraintError(
-  UNIQUE_SLUG_CONSTRAINT,
-  () =>
-    new ConflictError('slug_taken', SLUG_TAKEN_MESSAGE, {
-      errors: { slug: SLUG_TAKEN_MESSAGE },
-    }),
-);
+const mapDuplicateSlug = mapSlugConflict(UNIQUE_SLUG_CONSTRAINT);
 
 function serializePressKit(
   { settings }: WorkspaceContext,

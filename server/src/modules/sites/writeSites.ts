@@ -11,11 +11,10 @@ import {
 } from '@worksprig/core/sites';
 import type { WorkspaceContext } from '../../platform/context';
 import {
-  mapConstraintError,
+  mapSlugConflict,
   matchRecord,
   requireRow,
 } from '../../platform/database/queries';
-import { ConflictError } from '../../platform/errors';
 import { parseInput } from '../../platform/http/input';
 import { getInstant } from '../../platform/time/clock';
 import { getImages, setFileReferences } from '../files';
@@ -25,15 +24,8 @@ import { siteEvents } from './siteEvents';
 import { sites, UNIQUE_SLUG_CONSTRAINT, type SiteRow } from './tables';
 import { findLiveVersion } from './versions';
 
-const SLUG_TAKEN_MESSAGE = 'This link is taken. Try another.';
 
-const mapDuplicateSlug = mapConstraintError(
-  UNIQUE_SLUG_CONSTRAINT,
-  () =>
-    new ConflictError('slug_taken', SLUG_TAKEN_MESSAGE, {
-      errors: { slug: SLUG_TAKEN_MESSAGE },
-    }),
-);
+const mapDuplicateSlug = mapSlugConflict(UNIQUE_SLUG_CONSTRAINT);
 
 async function referenceDraftImages(
   context: WorkspaceContext,

@@ -1,6 +1,6 @@
 import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import pg from 'pg';
-import { NotFoundError } from '../errors';
+import { ConflictError, NotFoundError } from '../errors';
 import type { Database } from './connection';
 
 interface WorkspaceScope {
@@ -86,4 +86,9 @@ export function mapConstraintError(
       ? createError()
       : error;
   };
+}
+
+export function mapSlugConflict(constraintName: string) {
+  const message = 'This link is taken. Try another.';
+  return mapConstraintError(constraintName, () => new ConflictError('slug_taken', message, { errors: { slug: message } }));
 }
