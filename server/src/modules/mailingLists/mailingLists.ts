@@ -23,7 +23,6 @@ import {
   type MailingListRow,
 } from './tables';
 
-
 const mapDuplicateSlug = mapSlugConflict(UNIQUE_SLUG_CONSTRAINT);
 
 export async function addListDetails(

@@ -12,7 +12,6 @@ import { getImages, setFileReferences } from '../files';
 import { buildRecordValues } from '../workspaces';
 import { pressKits, UNIQUE_SLUG_CONSTRAINT, type PressKitRow } from './tables';
 
-
 const mapDuplicateSlug = mapSlugConflict(UNIQUE_SLUG_CONSTRAINT);
 
 function serializePressKit(

@@ -24,7 +24,6 @@ import { siteEvents } from './siteEvents';
 import { sites, UNIQUE_SLUG_CONSTRAINT, type SiteRow } from './tables';
 import { findLiveVersion } from './versions';
 
-
 const mapDuplicateSlug = mapSlugConflict(UNIQUE_SLUG_CONSTRAINT);
 
 async function referenceDraftImages(

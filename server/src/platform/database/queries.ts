@@ -90,5 +90,9 @@ export function mapConstraintError(
 
 export function mapSlugConflict(constraintName: string) {
   const message = 'This link is taken. Try another.';
-  return mapConstraintError(constraintName, () => new ConflictError('slug_taken', message, { errors: { slug: message } }));
+  return mapConstraintError(
+    constraintName,
+    () =>
+      new ConflictError('slug_taken', message, { errors: { slug: message } }),
+  );
 }
