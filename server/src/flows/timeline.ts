@@ -23,13 +23,12 @@ export const timelineHandler = defineHandler(
   async (context, { id, limit, cursor }) => {
     const contact = await getContact(context, { id });
     const cursorKey = cursor ? decodeCursor(cursor) : undefined;
-    const entriesBySource = await Promise.all(
-      context.bindings.modules.map(
-        ({ listTimeline }) => listTimeline?.(context, contact) ?? [],
-      ),
-    );
-    const entries = entriesBySource
-      .flat()
+    const allEntries: TimelineEntry[] = [];
+    // In sequence, because the agent calls this inside a transaction, which is one connection.
+    for (const { listTimeline } of context.bindings.modules) {
+      allEntries.push(...((await listTimeline?.(context, contact)) ?? []));
+    }
+    const entries = allEntries
       .filter(entry => !cursorKey || isBefore(getEntryKey(entry), cursorKey))
       .sort((first, second) =>
         isBefore(getEntryKey(first), getEntryKey(second)) ? 1 : -1,
