@@ -1,42 +1,11 @@
-import { fork } from 'node:child_process';
-import { once } from 'node:events';
 import { bookSlot, listBookings } from '@worksprig/core/booking';
 import { listEvents } from '@worksprig/core/calendar';
-import getPort from 'get-port';
-import { afterAll, expect, test } from 'vitest';
-import { DEV_ENVIRONMENT } from '../../../dev/server/devServices';
-import { createTestClient } from '../support/testClient';
+import { expect, test } from 'vitest';
+import { startSecondProcess } from '../support/secondProcess';
 import { startTestServer } from '../support/testServer';
 import { buildBookingInput, createSamplePage, listSlotStarts } from './samples';
 
 const GUEST_COUNT = 50;
-
-async function startSecondProcess({ context, inbox, url }) {
-  const PORT = String(await getPort());
-  const child = fork(new URL('./secondServer.mts', import.meta.url), {
-    execArgv: ['--import', 'tsx'],
-    env: {
-      ...process.env,
-      ...DEV_ENVIRONMENT,
-      TSX_TSCONFIG_PATH: 'server/tsconfig.json',
-      DATABASE_URL: context.settings.DATABASE_URL,
-      PORT,
-      PUBLIC_URL: url,
-      SMTP_URL: inbox.smtpUrl,
-      ROLE: 'web',
-    },
-  });
-  const exited = once(child, 'exit');
-  afterAll(async () => {
-    child.kill();
-    await exited;
-  });
-  const [event] = await Promise.race([once(child, 'message'), exited]);
-  if (event !== 'ready') {
-    throw new Error(`The second server exited with code ${event}`);
-  }
-  return createTestClient(`http://localhost:${PORT}`);
-}
 
 const server = await startTestServer();
 const clients = [server.guest, await startSecondProcess(server)];
