@@ -1,4 +1,8 @@
-import { findMissingSiteBlockFields, listSiteBlockFileIds } from '../blocks';
+import {
+  findMissingSiteBlockFields,
+  listSiteBlockFileIds,
+  type SiteBlock,
+} from '../blocks';
 import { defineRequiredText, type FieldErrors } from '../common';
 import {
   DUPLICATE_PATH_MESSAGE,
@@ -35,16 +39,29 @@ export function listSiteFileIds({ theme, pages }: SiteContent): string[] {
   ].filter(fileId => fileId !== null);
 }
 
-function listMissingFields(pages: readonly SitePage[]) {
+function findBlockErrors(
+  block: SiteBlock,
+  pages: readonly SitePage[],
+): FieldErrors {
+  const url = 'url' in block ? block.url : undefined;
+  const isBrokenLink =
+    url?.startsWith('/') && !pages.some(page => page.path === url);
+  return {
+    ...findMissingSiteBlockFields(block),
+    ...(isBrokenLink && {
+      url: `A link leads to ${url}, which isn’t one of your pages.`,
+    }),
+  };
+}
+
+function listBlockErrors(pages: readonly SitePage[]) {
   return pages.flatMap((page, pageIndex) =>
     page.blocks.flatMap((block, blockIndex) =>
-      Object.entries(findMissingSiteBlockFields(block)).map(
-        ([field, message]) => ({
-          page,
-          fieldPath: `pages.${pageIndex}.blocks.${blockIndex}.${field}`,
-          message,
-        }),
-      ),
+      Object.entries(findBlockErrors(block, pages)).map(([field, message]) => ({
+        page,
+        fieldPath: `pages.${pageIndex}.blocks.${blockIndex}.${field}`,
+        message,
+      })),
     ),
   );
 }
@@ -55,7 +72,7 @@ export function findPublishErrors(pages: readonly SitePage[]): FieldErrors {
     return { pages: 'Add a page before you publish.' };
   }
   return Object.fromEntries(
-    listMissingFields(pages).map(({ page, fieldPath, message }) => [
+    listBlockErrors(pages).map(({ page, fieldPath, message }) => [
       fieldPath,
       `${getPageTitle(page)} page: ${message}`,
     ]),
@@ -65,7 +82,7 @@ export function findPublishErrors(pages: readonly SitePage[]): FieldErrors {
 /** Content whose blocks have every field that publishing requires. */
 export const completeSiteContentSchema = siteContentSchema.superRefine(
   ({ pages }, context) => {
-    for (const { fieldPath, message } of listMissingFields(pages)) {
+    for (const { fieldPath, message } of listBlockErrors(pages)) {
       context.addIssue({ code: 'custom', path: fieldPath.split('.'), message });
     }
   },

@@ -46,6 +46,9 @@ img {
   max-width: 100%;
   height: auto;
 }
+figure .portrait {
+  max-width: min(100%, 36rem);
+}
 hr {
   border: 0;
   border-top: 1px solid var(--line);
@@ -143,7 +146,7 @@ h1.heading {
 .button {
   display: inline-block;
   padding: 14px 30px;
-  border: 0;
+  border: 1px solid var(--accent-border);
   background: var(--accent);
   color: var(--on-accent);
   font:

@@ -9,6 +9,10 @@ import {
 } from '@worksprig/core/sites';
 import sharp from 'sharp';
 
+/** Node's and headless Chromium's own user agents count as bots. */
+export const VISITOR_USER_AGENT =
+  'Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Gecko/20100101 Firefox/140.0';
+
 export function drawPng(width = 900, height = 600) {
   return sharp({
     create: { width, height, channels: 3, background: '#2F7D5B' },

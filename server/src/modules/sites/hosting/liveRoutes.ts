@@ -9,6 +9,7 @@ import {
 import { createWorkspaceContext } from '../../workspaces';
 import { getServerHostname } from '../readSites';
 import { FONT_PATHS } from '../rendering/fonts';
+import { findPage } from '../rendering/siteView';
 import { normalizePath, sendResource, sendUncachedPage } from './responses';
 import { createSiteCache, type HostedSite } from './siteCache';
 import { submitForm } from './submitForm';
@@ -76,8 +77,9 @@ export function registerLiveRoutes(
       });
     } else {
       sendResource(request, response, resource);
-      if (resource.isPage) {
-        viewCounter.countView(request, site, path);
+      const page = findPage(view, path);
+      if (page) {
+        viewCounter.countView(request, site, page.path);
       }
     }
   }

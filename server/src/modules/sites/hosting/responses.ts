@@ -1,6 +1,10 @@
 import type { Request, Response } from 'express';
 import { renderSitePage, type Resource } from '../rendering/renderSite';
-import type { FormSubmission, SiteView } from '../rendering/siteView';
+import {
+  findPage,
+  type FormSubmission,
+  type SiteView,
+} from '../rendering/siteView';
 
 /** A page has one path, whatever the case or trailing slash of the request. */
 export function normalizePath(requestPath: string): string {
@@ -33,7 +37,7 @@ export function sendUncachedPage(
   path: string,
   submission?: FormSubmission,
 ): void {
-  const page = view.pages.find(candidate => candidate.path === path);
+  const page = findPage(view, path);
   if (!page) {
     response.status(404);
   }

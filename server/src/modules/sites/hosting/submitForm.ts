@@ -13,7 +13,7 @@ import { DAY_MS, MINUTE_MS } from '../../../platform/time/clock';
 import { getMailingList, startDoubleOptIn } from '../../mailingLists';
 import { recordEnquiry } from '../enquiries';
 import { getFormName, HONEYPOT_FIELD } from '../rendering/SiteForms';
-import { resolveLink, type SiteView } from '../rendering/siteView';
+import { findPage, resolveLink, type SiteView } from '../rendering/siteView';
 import { sendUncachedPage } from './responses';
 
 const IP_LIMIT: RateLimit = {
@@ -68,7 +68,7 @@ export async function submitForm(
   { request, response, view, path }: FormRequest,
 ): Promise<void> {
   const { body = {} } = request;
-  const blocks = view.pages.find(page => page.path === path)?.blocks ?? [];
+  const blocks = findPage(view, path)?.blocks ?? [];
   // Matched by name, because a publish may have moved the block since the page was loaded.
   const blockIndex = blocks.findIndex(
     candidate => getFormName(candidate) === String(body.form),

@@ -32,6 +32,11 @@ function SiteImage({
     sources && (
       <img
         {...sources.attributes}
+        className={
+          sources.attributes.height >= sources.attributes.width
+            ? 'portrait'
+            : undefined
+        }
         sizes={sizes}
         alt={image.alt}
         loading={isLazy ? 'lazy' : undefined}

@@ -5,7 +5,7 @@ import escapeHtml from 'escape-html';
 import { renderDocument } from '../../../platform/pages/sendPage';
 import { hashToken } from '../../../platform/tokens';
 import { SiteDocument } from './SiteDocument';
-import type { FormSubmission, SiteView } from './siteView';
+import { findPage, type FormSubmission, type SiteView } from './siteView';
 
 const compress = promisify(gzip);
 
@@ -41,7 +41,6 @@ async function buildResource(view: SiteView, mediaType: string, text: string) {
     },
   });
   return {
-    isPage: mediaType === 'text/html',
     etag,
     cacheHeaders,
     identity: buildVariant(Buffer.from(text)),
@@ -81,8 +80,7 @@ export async function renderSite(view: SiteView) {
       renderSitePage(view, page),
     );
     resources.set(page.path, resource);
-    // Without a page at the root path, the first page answers there too.
-    if (!resources.has('/')) {
+    if (page === findPage(view, '/')) {
       resources.set('/', resource);
     }
   }

@@ -5,6 +5,7 @@ import {
   listSiteFileIds,
   pickSiteContent,
   type SiteContent,
+  type SitePage,
 } from '@worksprig/core/sites';
 import { eq, isNull } from 'drizzle-orm';
 import type { WorkspaceContext } from '../../../platform/context';
@@ -145,4 +146,15 @@ export function getLinkProps(view: SiteView, url: string) {
     href: resolveLink(view, url),
     target: view.isPreview && !url.startsWith('/') ? '_blank' : undefined,
   };
+}
+
+/** A site without a page at the root path shows its first page there. */
+export function findPage(
+  { pages }: SiteView,
+  path: string,
+): SitePage | undefined {
+  return (
+    pages.find(page => page.path === path) ??
+    (path === '/' ? pages[0] : undefined)
+  );
 }

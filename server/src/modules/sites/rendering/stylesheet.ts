@@ -32,6 +32,9 @@ export function derivePalette({
     line: colord(inkColor).mix(pageColor, 0.85).toHex(),
     tint,
     accent: color,
+    // Keeps a button visible when its colour is close to the page's.
+    'accent-border':
+      colord(color).contrast(pageColor) < 1.5 ? inkColor : 'transparent',
     'accent-text': readableAccent ?? inkColor,
     'on-accent': colord(color).isReadable('#FFFFFF') ? '#FFFFFF' : '#000000',
   };
