@@ -24,6 +24,9 @@ export function createPool(
     connectionString: databaseUrl,
     max: maxConnections,
     connectionTimeoutMillis: 15_000,
+    // Detects a database host that vanished without closing its connections.
+    keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
     // JIT compilation takes longer than any of our queries.
     options: '-c TimeZone=UTC -c jit=off',
   });
@@ -35,8 +38,26 @@ export function createPool(
   return pool;
 }
 
-export function createDatabase(client: pg.Pool | pg.PoolClient) {
+function wrapClient<Client extends pg.Pool | pg.PoolClient>(client: Client) {
   return drizzle({ client, casing: 'snake_case' });
+}
+
+export function createDatabase(pool: pg.Pool) {
+  const database = wrapClient(pool);
+  const databasesByClient = new WeakMap<pg.PoolClient, Database>();
+  // Drizzle never releases a connection on which BEGIN fails, so each outage would shrink the pool.
+  database.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      const clientDatabase =
+        databasesByClient.get(client) ?? wrapClient(client);
+      databasesByClient.set(client, clientDatabase);
+      return await clientDatabase.transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }
 
 export async function migrateDatabase(pool: pg.Pool): Promise<void> {
@@ -48,7 +69,7 @@ export async function migrateDatabase(pool: pg.Pool): Promise<void> {
   try {
     // Processes that start together migrate one at a time.
     await client.query(`select pg_advisory_lock(hashtext('migrations'))`);
-    await migrate(createDatabase(client), {
+    await migrate(wrapClient(client), {
       migrationsFolder: resolveServerPath('migrations'),
     });
     await runJobQueueMigrations({ pgPool: pool, logger: silentQueueLogger });

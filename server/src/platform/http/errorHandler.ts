@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import type { Logger } from 'pino';
 import { findDatabaseError } from '../database/queries';
+import { isTransientError } from '../database/transientErrors';
 import {
   ConflictError,
   NotFoundError,
@@ -9,29 +10,6 @@ import {
   ValidationError,
 } from '../errors';
 import { sendMessagePage } from '../pages/sendPage';
-
-// SQLSTATE classes: connection, rollback (deadlock), resources, operator intervention.
-const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
-const CONNECTION_FAILURE_PATTERN =
-  /ECONNREFUSED|ECONNRESET|EPIPE|Connection terminated|not queryable|timeout exceeded when trying to connect/;
-
-function createUnavailableError(): ProblemError {
-  return new ProblemError(
-    503,
-    'unavailable',
-    'Worksprig is busy for a moment. Please try again.',
-  );
-}
-
-function isConnectionFailure(error: unknown): boolean {
-  if (!(error instanceof Error)) {
-    return false;
-  }
-  const { code, message, cause } = error as NodeJS.ErrnoException;
-  return cause
-    ? isConnectionFailure(cause)
-    : CONNECTION_FAILURE_PATTERN.test(`${code} ${message}`);
-}
 
 function convertSqlState(sqlState: string): ProblemError | undefined {
   if (sqlState === '23505') {
@@ -45,9 +23,7 @@ function convertSqlState(sqlState: string): ProblemError | undefined {
       input: 'One of the values is out of range or malformed.',
     });
   }
-  return TRANSIENT_SQLSTATE_PATTERN.test(sqlState)
-    ? createUnavailableError()
-    : undefined;
+  return undefined;
 }
 
 /** Returns undefined for an unexpected error, which is a defect. */
@@ -56,10 +32,6 @@ export function convertToProblemError(
 ): ProblemError | undefined {
   if (error instanceof ProblemError) {
     return error;
-  }
-  const sqlState = findDatabaseError(error)?.code;
-  if (sqlState) {
-    return convertSqlState(sqlState);
   }
   // Express and its body parsers set `status` on errors that the client caused.
   const { status = 500 } = error as { status?: number };
@@ -73,7 +45,15 @@ export function convertToProblemError(
       'The request could not be read. Check its address and body.',
     );
   }
-  return isConnectionFailure(error) ? createUnavailableError() : undefined;
+  if (isTransientError(error)) {
+    return new ProblemError(
+      503,
+      'unavailable',
+      'Worksprig is busy for a moment. Please try again.',
+    );
+  }
+  const sqlState = findDatabaseError(error)?.code;
+  return sqlState ? convertSqlState(sqlState) : undefined;
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
