@@ -1,3 +1,6 @@
+// Whatever is still running then is recovered as after a crash.
+const SHUTDOWN_TIMEOUT_MS = 30_000;
+
 /** A failure that the operator can fix, reported as one line without a stack trace. */
 export class StartupError extends Error {}
 
@@ -13,6 +16,7 @@ export function stopOnSignal(stop: () => Promise<void>): void {
   for (const signal of ['SIGINT', 'SIGTERM']) {
     // npm forwards a terminal's SIGINT, so the same signal can arrive twice.
     process.on(signal, () => {
+      setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS);
       stopping ??= stop().then(() => process.exit(0));
     });
   }

@@ -38,12 +38,16 @@ export function defineJob<Payload>(job: Job<Payload>): Job<Payload> {
   return job;
 }
 
+export function getMaxAttempts(job: Pick<Job, 'maxAttempts'>): number {
+  return job.maxAttempts ?? 25;
+}
+
 export function defineScheduledJob(
   name: string,
   schedule: string,
   run: (context: JobContext) => Promise<void>,
 ): Job {
-  return { name, schedule, payload: z.unknown(), run };
+  return { name, schedule, maxAttempts: 3, payload: z.unknown(), run };
 }
 
 /** Enqueues inside the transaction of `context`, so the job exists only if that commits. */
@@ -62,7 +66,7 @@ export async function enqueueJob<Payload>(
       identifier => ${job.name},
       payload => ${JSON.stringify(payload)}::json,
       run_at => clock_timestamp() + make_interval(secs => ${delaySeconds}),
-      max_attempts => ${job.maxAttempts ?? 25},
+      max_attempts => ${getMaxAttempts(job)},
       job_key => ${key ? `${job.name}:${key}` : null},
       priority => ${priority}
     )`);

@@ -1,20 +1,12 @@
-import { EventEmitter, setMaxListeners } from 'node:events';
-import {
-  parseCronItems,
-  run,
-  type TaskList,
-  type WorkerEvents,
-} from 'graphile-worker';
+import { parseCronItems, type TaskList } from 'graphile-worker';
 import type { Context } from '../context';
 import { createDatabase, createPool } from '../database/connection';
+import { isTransientError } from '../database/transientErrors';
 import type { StopFunction } from '../module';
 import type { Job, QueueName } from './job';
 import { silentQueueLogger } from './queueLogger';
-import {
-  HEARTBEAT_INTERVAL_MS,
-  recordHeartbeats,
-  recoverAbandonedJobs,
-} from './recovery';
+import { startQueueRunner } from './queueRunner';
+import { superviseRunners } from './supervisor';
 
 const CONCURRENCY: Record<QueueName, number> = { mail: 4, default: 8, bulk: 4 };
 const QUEUE_CONNECTION_COUNT = 6;
@@ -38,8 +30,8 @@ export function buildTaskList(
           { error, job: job.name, attempt: helpers.job.attempts },
           'Job failed',
         );
-        // Returning deletes the job. Otherwise the queue would keep its payload indefinitely.
-        if (!isLastAttempt) {
+        // Returning deletes the job. In an outage it could not record its failure, so it is kept.
+        if (!isLastAttempt || isTransientError(error)) {
           // The queue stores the message, and the original can hold personal data.
           throw new Error(`Job ${job.name} failed; see the server log`);
         }
@@ -51,13 +43,13 @@ export function buildTaskList(
 
 function buildCronItems(jobs: readonly Job[]) {
   return parseCronItems(
-    jobs.flatMap(({ name, schedule }) =>
+    jobs.flatMap(({ name, schedule, maxAttempts }) =>
       schedule
         ? [
             {
               task: name,
               match: schedule,
-              options: { jobKey: name, maxAttempts: 3, backfillPeriod: 0 },
+              options: { jobKey: name, maxAttempts, backfillPeriod: 0 },
             },
           ]
         : [],
@@ -77,44 +69,27 @@ export async function startWorkers(
     logger,
   );
   const db = createDatabase(pgPool);
-  const shutdown = new AbortController();
-  setMaxListeners(0, shutdown.signal);
-  const poolIds: string[] = [];
 
   const runners = await Promise.all(
     Object.entries(CONCURRENCY).map(([queueName, concurrency]) => {
       const queueJobs = jobs.filter(
         job => (job.queue ?? 'default') === queueName,
       );
-      const events: WorkerEvents = new EventEmitter();
-      events.on('pool:create', ({ workerPool }) => poolIds.push(workerPool.id));
-      return run({
+      return startQueueRunner(db, signal => ({
         pgPool,
         concurrency,
-        events,
         pollInterval: 1000,
         noHandleSignals: true,
         logger: silentQueueLogger,
-        taskList: buildTaskList(context, queueJobs, shutdown.signal),
+        taskList: buildTaskList(context, queueJobs, signal),
         parsedCronItems: buildCronItems(queueJobs),
-      });
+      }));
     }),
   );
-
-  const heartbeatTimer = setInterval(async () => {
-    try {
-      await recordHeartbeats(db, poolIds);
-      await recoverAbandonedJobs(db);
-    } catch (error) {
-      logger.warn({ error }, 'Worker heartbeat failed');
-    }
-  }, HEARTBEAT_INTERVAL_MS);
+  const stopRunners = superviseRunners({ db, logger }, runners, jobs);
 
   return async () => {
-    const stopped = Promise.all(runners.map(runner => runner.stop()));
-    shutdown.abort();
-    await stopped;
-    clearInterval(heartbeatTimer);
+    await stopRunners();
     await pgPool.end();
   };
 }
