@@ -48,6 +48,11 @@ export interface WorkspaceContext extends Context {
 export interface RequestContext extends Context {
   /** Absent when a job, such as an agent run, executes the operation. */
   http?: { request: Request; response: Response };
+  /**
+   * Set when a request with an `Idempotency-Key` runs a handler that manages its transactions.
+   * Call it in the transaction whose work a retry after a crash must not repeat.
+   */
+  storeIdempotentOutput?(transaction: Context, output: unknown): Promise<void>;
 }
 
 export interface Actor {

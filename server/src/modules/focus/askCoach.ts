@@ -9,6 +9,7 @@ import {
 } from '../credits';
 import {
   deleteMessage,
+  failPendingQuestion,
   insertMessage,
   INTERRUPTED_MESSAGE,
   listCoachMessages,
@@ -44,7 +45,7 @@ function recordFailure(
   error: unknown,
 ): Promise<void> {
   const saveFailure = (failure: string) =>
-    updateMessage(context, question.id, { pendingUntil: null, failure });
+    failPendingQuestion(context, question.id, failure);
   if (error instanceof InsufficientCreditsError) {
     return question.failure
       ? saveFailure(question.failure)
@@ -80,12 +81,14 @@ export async function askCoach(
           throw new ModelError('model_empty_reply');
         }
         await updateMessage(transaction, question.id, { pendingUntil: null });
-        return insertMessage(transaction, {
+        const answer = await insertMessage(transaction, {
           role: 'assistant',
           text: reply.text,
           creditsUsed: reply.creditsUsed,
           isTruncated: reply.isTruncated,
         });
+        await context.storeIdempotentOutput?.(transaction, answer);
+        return answer;
       },
     );
   } catch (error) {

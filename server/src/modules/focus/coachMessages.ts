@@ -1,5 +1,6 @@
 import type { PageInput } from '@worksprig/core/common';
 import type { CoachMessage } from '@worksprig/core/focus';
+import { and, isNotNull } from 'drizzle-orm';
 import type { UserContext } from '../../platform/context';
 import { queryNewestRows } from '../../platform/database/paging';
 import { requireRow } from '../../platform/database/queries';
@@ -68,6 +69,23 @@ export async function updateMessage(
     .update(coachMessages)
     .set(changes)
     .where(matchOwnRecord(context, coachMessages, id));
+}
+
+/** Does nothing to an answered question: its transaction can commit and still report an error. */
+export async function failPendingQuestion(
+  context: UserContext,
+  id: string,
+  failure: string,
+): Promise<void> {
+  await context.db
+    .update(coachMessages)
+    .set({ pendingUntil: null, failure })
+    .where(
+      and(
+        matchOwnRecord(context, coachMessages, id),
+        isNotNull(coachMessages.pendingUntil),
+      ),
+    );
 }
 
 export async function deleteMessage(

@@ -1,4 +1,4 @@
-import { and, eq, gt, sql } from 'drizzle-orm';
+import { and, eq, gt, isNull, sql } from 'drizzle-orm';
 import * as z from 'zod';
 import {
   runInTransaction,
@@ -7,13 +7,14 @@ import {
 } from '../context';
 import { RateLimitError, ValidationError } from '../errors';
 import { idempotencyRecords } from '../tables';
-import { DAY_MS, getInstant, MINUTE_MS } from '../time/clock';
+import { DAY_MS, getInstant, SECOND_MS } from '../time/clock';
 import { decryptToken, encryptToken, hashToken } from '../tokens';
 import type { Handler } from './handler';
 
 const RETENTION_MS = 30 * DAY_MS;
 // How long the claim of a process that crashed outside a transaction blocks a retry.
-const CLAIM_TIMEOUT_MS = 5 * MINUTE_MS;
+const CLAIM_TIMEOUT_MS = 30 * SECOND_MS;
+const CLAIM_RENEWAL_INTERVAL_MS = 5 * SECOND_MS;
 
 /** Returns the stored output for a repeated `scopedKey`, or undefined after claiming a new one. */
 async function claimKey(
@@ -93,6 +94,23 @@ async function storeOutput(
     .where(eq(idempotencyRecords.keyHash, hashToken(scopedKey)));
 }
 
+function matchOpenClaim(scopedKey: string) {
+  return and(
+    eq(idempotencyRecords.keyHash, hashToken(scopedKey)),
+    isNull(idempotencyRecords.encryptedOutput),
+  );
+}
+
+async function renewClaim({ db, clock, logger }: Context, scopedKey: string) {
+  await db
+    .update(idempotencyRecords)
+    .set({ expiresAt: getInstant(clock, CLAIM_TIMEOUT_MS) })
+    .where(matchOpenClaim(scopedKey))
+    .catch(error =>
+      logger.warn({ error }, 'Idempotency claim was not renewed'),
+    );
+}
+
 /** Calls `execute` at most once for `scopedKey`, and replays its output afterwards. */
 export async function runIdempotently(
   context: RequestContext,
@@ -122,12 +140,31 @@ export async function runIdempotently(
   const storedOutput = await runInTransaction(context, transaction =>
     claimKey(transaction, scopedKey, input),
   );
+  if (storedOutput) {
+    return storedOutput;
+  }
+  const renewalTimer = setInterval(
+    () => renewClaim(context, scopedKey),
+    CLAIM_RENEWAL_INTERVAL_MS,
+  );
   try {
-    return storedOutput ?? (await executeAndStore(context));
+    return await executeAndStore({
+      ...context,
+      storeIdempotentOutput: (transaction, output) =>
+        storeOutput(
+          transaction,
+          handler,
+          scopedKey,
+          handler.operation.output.parse(output),
+        ),
+    });
   } catch (error) {
+    // An output that committed before the error stays, and a retry receives it.
     await context.db
       .delete(idempotencyRecords)
-      .where(eq(idempotencyRecords.keyHash, hashToken(scopedKey)));
+      .where(matchOpenClaim(scopedKey));
     throw error;
+  } finally {
+    clearInterval(renewalTimer);
   }
 }

@@ -6,6 +6,6 @@ export const modelSettingsSchema = z.object({
   // A server with a single model, such as llama.cpp, accepts any name.
   MODEL_NAME: z.string().default('default'),
   MODEL_API_KEY: z.string().optional(),
-  // The default is below the app's write timeout, and the maximum below an idempotency claim's.
+  // The default is below the app's write timeout.
   MODEL_TIMEOUT_SECONDS: defineInteger(1, 240).default(55),
 });
