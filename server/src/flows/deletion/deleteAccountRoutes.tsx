@@ -48,7 +48,7 @@ type FormAction = (
 const sendCode: FormAction = async (context, body, response) => {
   const { email } = parseInput(codeRequestSchema, body);
   await runInTransaction(context, async transaction => {
-    const code = await issueOneTimeCode(transaction, {
+    const { code, expiresAt } = await issueOneTimeCode(transaction, {
       purpose: CODE_PURPOSE,
       email,
     });
@@ -56,7 +56,7 @@ const sendCode: FormAction = async (context, body, response) => {
       await enqueueUserEmail(transaction, {
         to: email,
         content: buildDeletionCodeEmail({ code }),
-        isUrgent: true,
+        expiresAt,
       });
     }
   });

@@ -63,7 +63,7 @@ function hashSubject(
 export async function issueOneTimeCode(
   context: RequestContext,
   subject: CodeSubject,
-): Promise<string> {
+): Promise<{ code: string; expiresAt: string }> {
   const { db, clock, rateLimiter } = context;
   await rateLimiter.consume(
     REQUEST_IP_LIMIT,
@@ -83,7 +83,7 @@ export async function issueOneTimeCode(
     .insert(oneTimeCodes)
     .values({ subjectHash: hashSubject(context, subject), ...values })
     .onConflictDoUpdate({ target: oneTimeCodes.subjectHash, set: values });
-  return code;
+  return { code, expiresAt: values.expiresAt };
 }
 
 async function consumeCode(

@@ -8,11 +8,14 @@ export async function sendSignInCode(
   context: RequestContext,
   { email }: { email: string },
 ) {
-  const code = await issueOneTimeCode(context, { purpose: 'sign-in', email });
+  const { code, expiresAt } = await issueOneTimeCode(context, {
+    purpose: 'sign-in',
+    email,
+  });
   await enqueueUserEmail(context, {
     to: email,
     content: buildSignInCodeEmail({ code }),
-    isUrgent: true,
+    expiresAt,
   });
   return {};
 }

@@ -2,13 +2,27 @@ import { randomUUID } from 'node:crypto';
 import type { SendMailOptions } from 'nodemailer';
 import * as z from 'zod';
 import type { Context } from '../context';
-import { defineJob, enqueueJob } from '../jobs/job';
+import { defineJob, enqueueJob, type Job } from '../jobs/job';
+import { DAY_MS, getInstant, MINUTE_MS, SECOND_MS } from '../time/clock';
 import { decryptToken, encryptToken } from '../tokens';
 import { buildUnsubscribeHeaders, type EmailFooter } from './EmailLayout';
 import { renderEmail, type EmailContent } from './renderEmail';
 import { buildUnsubscribeUrl } from './unsubscribeLink';
 
 const TOKEN_PURPOSE = 'outbox';
+const CONNECTION_ERROR_CODES = ['ECONNECTION', 'ESOCKET', 'ETIMEDOUT', 'EDNS'];
+const MIN_OUTAGE_DELAY_MS = 5 * SECOND_MS;
+const MAX_OUTAGE_DELAY_MS = 5 * MINUTE_MS;
+// After this, a connection failure uses up attempts like any other error.
+const MAX_OUTAGE_MS = 3 * DAY_MS;
+
+const payloadSchema = z.object({
+  encryptedMessage: z.string(),
+  queuedAt: z.string(),
+  expiresAt: z.string().optional(),
+});
+
+type Payload = z.infer<typeof payloadSchema>;
 
 export interface Email {
   to: string;
@@ -16,8 +30,8 @@ export interface Email {
   /** Stored in the job, so link to a file instead when it exceeds a few megabytes. */
   attachments?: { filename: string; contentType: string; content: Buffer }[];
   icalEvent?: { method: string; content: string };
-  /** Sent ahead of other queued mail. */
-  isUrgent?: boolean;
+  /** For a one-time code. The message is sent ahead of other queued mail, and never after this instant. */
+  expiresAt?: string;
 }
 
 function isRecipientRejection(error: unknown): boolean {
@@ -32,11 +46,45 @@ function isRecipientRejection(error: unknown): boolean {
   );
 }
 
-export const sendEmailJob = defineJob({
+function isRelayOutage(error: unknown): boolean {
+  const { code = '', responseCode } = error as {
+    code?: string;
+    responseCode?: number;
+  };
+  return responseCode
+    ? responseCode === 421
+    : CONNECTION_ERROR_CODES.includes(code);
+}
+
+/** A tenth of the message's age. The queue's own backoff would leave it waiting for hours after an outage. */
+function getOutageDelayMs(ageMs: number): number {
+  return Math.min(
+    Math.max(ageMs / 10, MIN_OUTAGE_DELAY_MS),
+    MAX_OUTAGE_DELAY_MS,
+  );
+}
+
+function enqueueDelivery(
+  context: Context,
+  payload: Payload,
+  runAt?: string,
+): Promise<void> {
+  return enqueueJob(context, sendEmailJob, payload, {
+    runAt,
+    priority: payload.expiresAt ? -1 : 0,
+  });
+}
+
+export const sendEmailJob: Job<Payload> = defineJob({
   name: 'mail_send',
   queue: 'mail',
-  payload: z.object({ encryptedMessage: z.string() }),
-  async run({ settings, mailTransport, logger }, { encryptedMessage }) {
+  payload: payloadSchema,
+  async run(context, payload) {
+    const { settings, mailTransport, logger, clock } = context;
+    const { encryptedMessage, queuedAt, expiresAt } = payload;
+    if (expiresAt && expiresAt <= getInstant(clock)) {
+      return;
+    }
     const message = decryptToken(
       settings.APP_SECRET,
       TOKEN_PURPOSE,
@@ -51,10 +99,19 @@ export const sendEmailJob = defineJob({
     try {
       await mailTransport.sendMail(message);
     } catch (error) {
-      if (!isRecipientRejection(error)) {
+      const ageMs = clock.now() - Date.parse(queuedAt);
+      if (isRecipientRejection(error)) {
+        logger.warn({ error }, 'The relay permanently rejected a recipient');
+      } else if (isRelayOutage(error) && ageMs < MAX_OUTAGE_MS) {
+        logger.warn({ error }, 'The relay is unreachable');
+        await enqueueDelivery(
+          context,
+          payload,
+          getInstant(clock, getOutageDelayMs(ageMs)),
+        );
+      } else {
         throw error;
       }
-      logger.warn({ error }, 'The relay permanently rejected a recipient');
     }
   },
 });
@@ -63,7 +120,7 @@ export const sendEmailJob = defineJob({
 export async function enqueueMessage(
   context: Context,
   message: SendMailOptions,
-  isUrgent = false,
+  expiresAt?: string,
 ): Promise<void> {
   const { MAIL_FROM, APP_SECRET } = context.settings;
   // Messages carry sign-in codes and one-time links, so the queue holds only ciphertext.
@@ -72,12 +129,11 @@ export async function enqueueMessage(
     messageId: `<${randomUUID()}@${MAIL_FROM.address.split('@')[1]}>`,
     ...message,
   });
-  await enqueueJob(
-    context,
-    sendEmailJob,
-    { encryptedMessage },
-    { priority: isUrgent ? -1 : 0 },
-  );
+  await enqueueDelivery(context, {
+    encryptedMessage,
+    queuedAt: getInstant(context.clock),
+    expiresAt,
+  });
 }
 
 export async function enqueueEmail(
@@ -104,7 +160,7 @@ export async function enqueueEmail(
     })),
     ...renderEmail(email.content, footer),
   };
-  await enqueueMessage(context, message, email.isUrgent);
+  await enqueueMessage(context, message, email.expiresAt);
 }
 
 /** Mail from the server itself to a user: sign-in codes and staff notices. */
