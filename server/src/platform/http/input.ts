@@ -11,23 +11,51 @@ import { NotFoundError, ValidationError } from '../errors';
 // NUL and unpaired surrogates, neither of which PostgreSQL can store.
 const UNSTORABLE_CHARACTER_PATTERN = /[\0\p{Surrogate}]/u;
 const MAX_NESTING_DEPTH = 24;
+// Validation holds the event loop for each invalid value, and 2 MB of JSON can hold a million.
+const MAX_VALUE_COUNT = 250_000;
+const MAX_ARRAY_LENGTH = 50_000;
+const MAX_OBJECT_KEY_COUNT = 2000;
+const MAX_ERROR_COUNT = 100;
 
-function assertStorable(value: unknown, path: string[]): void {
-  if (path.length > MAX_NESTING_DEPTH) {
-    throw new ValidationError({ [ROOT_FIELD]: 'This is nested too deeply.' });
-  }
-  if (typeof value === 'string' && UNSTORABLE_CHARACTER_PATTERN.test(value)) {
-    throw new ValidationError({
-      [path.join('.') || ROOT_FIELD]:
-        'This contains a character that can’t be saved.',
-    });
-  }
-  if (typeof value === 'object' && value !== null) {
-    for (const [key, child] of Object.entries(value)) {
-      assertStorable(key, path);
-      assertStorable(child, [...path, key]);
+/** Refuses input that is too complex to validate quickly, or that has text PostgreSQL cannot store. */
+function assertProcessable(input: unknown): void {
+  const path: string[] = [];
+  let valueCount = 0;
+
+  function visitValue(value: unknown): void {
+    if (typeof value === 'string' && UNSTORABLE_CHARACTER_PATTERN.test(value)) {
+      throw new ValidationError({
+        [path.join('.') || ROOT_FIELD]:
+          'This contains a character that can’t be saved.',
+      });
+    }
+    if (typeof value === 'object' && value !== null) {
+      visitChildren(value);
     }
   }
+
+  function visitChildren(parent: object): void {
+    if (path.length >= MAX_NESTING_DEPTH) {
+      throw new ValidationError({ [ROOT_FIELD]: 'This is nested too deeply.' });
+    }
+    const [childCount, maxChildCount] = Array.isArray(parent)
+      ? [parent.length, MAX_ARRAY_LENGTH]
+      : [Object.keys(parent).length, MAX_OBJECT_KEY_COUNT];
+    valueCount += childCount;
+    if (childCount > maxChildCount || valueCount > MAX_VALUE_COUNT) {
+      throw new ValidationError({
+        [path.join('.') || ROOT_FIELD]: 'This has too many entries.',
+      });
+    }
+    for (const [key, child] of Object.entries(parent)) {
+      visitValue(key);
+      path.push(key);
+      visitValue(child);
+      path.pop();
+    }
+  }
+
+  visitValue(input);
 }
 
 /** Throws a 422 with a message for each invalid field. */
@@ -35,10 +63,14 @@ export function parseInput<Schema extends z.ZodType>(
   schema: Schema,
   input: unknown,
 ): z.output<Schema> {
-  assertStorable(input, []);
+  assertProcessable(input);
   const result = validateInput(schema, input);
   if (!result.success) {
-    throw new ValidationError(result.errors);
+    throw new ValidationError(
+      Object.fromEntries(
+        Object.entries(result.errors).slice(0, MAX_ERROR_COUNT),
+      ),
+    );
   }
   return result.value;
 }
