@@ -6,6 +6,7 @@ import {
 } from '../../platform/context';
 import { generateId } from '../../platform/database/columns';
 import { matchRecord, matchWorkspace } from '../../platform/database/queries';
+import { defineScheduledJob, HOURLY } from '../../platform/jobs/job';
 import { getInstant, MINUTE_MS, SECOND_MS } from '../../platform/time/clock';
 import { buildRecordValues } from '../workspaces';
 import { InsufficientCreditsError, lockAvailableCredits } from './ledger';
@@ -74,3 +75,13 @@ export async function redeemHold(
   // The credits of an expired hold may have been spent elsewhere.
   return Math.min(hold.amount, await lockAvailableCredits(transaction));
 }
+
+export const sweepHoldsJob = defineScheduledJob(
+  'credits_sweep',
+  HOURLY,
+  async ({ db, clock }) => {
+    await db
+      .delete(creditHolds)
+      .where(lte(creditHolds.expiresAt, getInstant(clock)));
+  },
+);

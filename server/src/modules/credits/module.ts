@@ -2,6 +2,7 @@ import * as operations from '@worksprig/core/credits';
 import { defineHandler } from '../../platform/http/handler';
 import type { ServerModule } from '../../platform/module';
 import { CATALOGUE } from './catalogue';
+import { sweepHoldsJob } from './holds';
 import { getBalance, listLedgerEntries } from './ledger';
 
 export const creditsModule: ServerModule = {
@@ -12,4 +13,5 @@ export const creditsModule: ServerModule = {
     defineHandler(operations.listLedgerEntries, listLedgerEntries),
     defineHandler(operations.listProducts, async () => ({ items: CATALOGUE })),
   ],
+  jobs: [sweepHoldsJob],
 };
