@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import getPort from 'get-port';
 import { runOnce } from 'graphile-worker';
+import pg from 'pg';
 import { afterAll, inject, vi } from 'vitest';
 import { dropDatabase, ensureDatabase } from '../../../dev/server/databases';
 import {
@@ -25,18 +26,25 @@ import {
 } from './testAccounts';
 import { createTestClient } from './testClient';
 
+async function restoreDatabase(databaseName, dump) {
+  const databaseUrl = await ensureDatabase(databaseName);
+  const client = new pg.Client(databaseUrl);
+  await client.connect();
+  await client.query(dump).finally(() => client.end());
+  return databaseUrl;
+}
+
 /**
  * Starts the real server on its own database and SMTP inbox, until the test file ends.
  * Call it at the top level of the file. Jobs run only in `runJobs`, unless
- * `environment.ROLE` is `all`.
+ * `environment.ROLE` is `all`. With `dump`, the database starts as that SQL.
  */
-export async function startTestServer({ environment, services } = {}) {
+export async function startTestServer({ environment, services, dump } = {}) {
   const databaseName = `worksprig_test_${randomUUID().slice(0, 8)}`;
   const inbox = await startInbox();
-  const DATABASE_URL = await ensureDatabase(
-    databaseName,
-    inject('templateName'),
-  );
+  const DATABASE_URL = dump
+    ? await restoreDatabase(databaseName, dump)
+    : await ensureDatabase(databaseName, inject('templateName'));
   const port = await getPort();
   const url = `http://localhost:${port}`;
   const settings = parseSettings({
