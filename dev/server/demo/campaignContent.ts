@@ -79,7 +79,7 @@ export const WORKSHOP_CAMPAIGN: DemoCampaign = {
   ],
 };
 
-export function buildNewsletter(subject: string, news: string): DemoCampaign {
+function buildNewsletter(subject: string, news: string): DemoCampaign {
   return {
     subject,
     previewText: news,
@@ -91,3 +91,27 @@ export function buildNewsletter(subject: string, news: string): DemoCampaign {
     ],
   };
 }
+
+export const PAST_NEWSLETTERS = [
+  {
+    ageInDays: 52,
+    content: buildNewsletter(
+      'Meet Elena, our new teacher',
+      'Elena joins us from Turin, and will lead the beginners’ class.',
+    ),
+  },
+  {
+    ageInDays: 37,
+    content: buildNewsletter(
+      'Notes from the last retreat',
+      'Thank you for three slow days. The soup recipe is on our site.',
+    ),
+  },
+  {
+    ageInDays: 24,
+    content: buildNewsletter(
+      'A first class, on us',
+      'Tell us what you need, and we’ll pick a class together.',
+    ),
+  },
+];

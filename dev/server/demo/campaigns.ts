@@ -1,5 +1,9 @@
 import { createCampaign, sendCampaign } from '@worksprig/core/campaigns';
-import { listSegments } from '@worksprig/core/contacts';
+import {
+  createSegment,
+  deleteSegment,
+  listSegments,
+} from '@worksprig/core/contacts';
 import { campaignRecipients } from '../../../server/src/modules/campaigns';
 import {
   lockCampaign,
@@ -31,7 +35,7 @@ import {
 } from '../../../server/src/platform/time/zones';
 import { drawBanner } from './campaignBanner';
 import {
-  buildNewsletter,
+  PAST_NEWSLETTERS,
   RETREAT_CAMPAIGN,
   THANK_YOU_CAMPAIGN,
   TIMETABLE_CAMPAIGN,
@@ -136,40 +140,28 @@ async function seedSentCampaign(
   }
 }
 
+/** Sends to the contacts that existed at the time, through a segment that is then deleted. */
+async function seedPastNewsletter(
+  owner: MemberContext,
+  content: DemoCampaign,
+  ageInDays: number,
+): Promise<void> {
+  const sendDate = getLocalDate(
+    getSendTimeMs(owner, -ageInDays),
+    owner.workspace.timeZone,
+  );
+  const { id, name } = await runOperation(owner, createSegment, {
+    name: 'Early subscribers',
+    rules: [{ field: 'createdAt', op: 'before', value: sendDate }],
+  });
+  await seedSentCampaign(owner, { ...content, segmentName: name }, ageInDays);
+  await runOperation(owner, deleteSegment, { id });
+}
+
 export async function seedCampaigns({ owner }: Demo): Promise<void> {
-  await seedSentCampaign(
-    owner,
-    {
-      ...buildNewsletter(
-        'Meet Elena, our new teacher',
-        'Elena joins us from Turin, and will lead the beginners’ class.',
-      ),
-      segmentName: 'Active students',
-    },
-    52,
-  );
-  await seedSentCampaign(
-    owner,
-    {
-      ...buildNewsletter(
-        'Notes from the last retreat',
-        'Thank you for three slow days. The soup recipe is on our site.',
-      ),
-      segmentName: 'Retreat guests',
-    },
-    38,
-  );
-  await seedSentCampaign(
-    owner,
-    {
-      ...buildNewsletter(
-        'A first class, on us',
-        'Tell us what you need, and we’ll pick a class together.',
-      ),
-      segmentName: 'Bath, not yet on a retreat',
-    },
-    22,
-  );
+  for (const { content, ageInDays } of PAST_NEWSLETTERS) {
+    await seedPastNewsletter(owner, content, ageInDays);
+  }
   await seedSentCampaign(owner, THANK_YOU_CAMPAIGN, 9);
   await seedSentCampaign(owner, TIMETABLE_CAMPAIGN, 4);
   const { id } = await createDraft(rewindClock(owner, 2), RETREAT_CAMPAIGN);

@@ -98,6 +98,11 @@ function generateContact(index: number): NewContact {
   };
 }
 
+/** Rises with `rank`, unevenly, so that sign-ups come in waves and grow towards the present. */
+function getAgeInDays(rank: number): number {
+  return 10 + (rank + 2 * Math.sin(rank / 3)) ** 1.5 / 25;
+}
+
 export async function seedContacts(demo: Demo): Promise<void> {
   const { owner } = demo;
   const generatedContacts = Array.from(
@@ -106,7 +111,7 @@ export async function seedContacts(demo: Demo): Promise<void> {
   );
   const contacts = [...generatedContacts, ...FEATURED_CONTACTS];
   for (const [index, contact] of contacts.entries()) {
-    const ageInDays = 10 + (contacts.length - index) / 2;
+    const ageInDays = getAgeInDays(contacts.length - index);
     await runOperation(rewindClock(owner, ageInDays), createContact, contact);
   }
   await seedFollowUps(demo);

@@ -6,16 +6,20 @@ import {
 import { formatCount } from '@worksprig/core/common';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Button, Card, RowGroup, Text } from '../ui';
+import { Button, Card, Grid, Text } from '../ui';
 import { FunnelRow } from './FunnelRow';
 
 const COLLAPSED_CAMPAIGN_COUNT = 2;
 
+interface CampaignFunnelsProps {
+  campaigns: CampaignFunnel[];
+  columnCount: number;
+}
+
 export function CampaignFunnels({
   campaigns,
-}: {
-  campaigns: CampaignFunnel[];
-}) {
+  columnCount,
+}: CampaignFunnelsProps) {
   const navigation = useNavigation();
   const [isExpanded, setIsExpanded] = useState(false);
   const shownCampaigns = isExpanded
@@ -25,7 +29,6 @@ export function CampaignFunnels({
   return (
     <Card
       overline="After the click"
-      className="grow"
       action={
         campaigns.length > COLLAPSED_CAMPAIGN_COUNT && (
           <Button
@@ -44,13 +47,13 @@ export function CampaignFunnels({
         {`People who clicked, then booked, then signed within ${FUNNEL_WINDOW_DAYS} days.`}
       </Text>
       {campaigns.length > 0 ? (
-        <RowGroup>
+        <Grid columnCount={columnCount}>
           {shownCampaigns.map(campaign => (
             <FunnelRow key={campaign.id} campaign={campaign} />
           ))}
-        </RowGroup>
+        </Grid>
       ) : (
-        <View className="grow items-center justify-center gap-3 py-4">
+        <View className="items-center gap-3 py-4">
           <Text variant="label">No campaigns were sent in this period</Text>
           <Button
             label="Write a campaign"

@@ -21,7 +21,7 @@ export function FunnelRow({ campaign }: { campaign: CampaignFunnel }) {
   const navigation = useNavigation();
   const { id, title, startedAt, sent, opened, funnel } = campaign;
   return (
-    <View className="pb-3">
+    <View className="grow justify-between">
       <Row
         title={title}
         subtitle={joinDetails(

@@ -1,15 +1,8 @@
-import { SEARCH_TYPES, type SearchType } from '@worksprig/core/search';
+import type { SearchType } from '@worksprig/core/search';
 import { useState } from 'react';
 import { SearchResults } from '../../components/search/SearchResults';
-import { SEARCH_TYPE_DETAILS } from '../../components/search/searchTypeDetails';
-import {
-  EmptyState,
-  Page,
-  Pill,
-  PillRow,
-  QueryView,
-  SearchInput,
-} from '../../components/ui';
+import { SearchTypeFilter } from '../../components/search/SearchTypeFilter';
+import { EmptyState, Page, QueryView, SearchInput } from '../../components/ui';
 import { useResultKeys } from '../../hooks/search/useResultKeys';
 import { useSearch } from '../../hooks/search/useSearch';
 import { useOpenLink } from '../../hooks/useOpenLink';
@@ -29,21 +22,7 @@ export function SearchScreen() {
         onChange={setText}
         autoFocus
       />
-      <PillRow>
-        <Pill
-          label="All"
-          isSelected={!type}
-          onPress={() => setType(undefined)}
-        />
-        {SEARCH_TYPES.map(option => (
-          <Pill
-            key={option}
-            label={SEARCH_TYPE_DETAILS[option].label}
-            isSelected={option === type}
-            onPress={() => setType(option)}
-          />
-        ))}
-      </PillRow>
+      <SearchTypeFilter type={type} onChange={setType} />
       {text.trim() ? (
         <QueryView query={query}>
           {output => (
