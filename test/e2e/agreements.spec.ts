@@ -16,6 +16,12 @@ import {
   signInAs,
   test,
 } from './support/fixtures';
+import {
+  finishSigning,
+  openSigningLink,
+  typeSignature,
+  uploadPdf,
+} from './support/signing';
 
 const ZIGZAG_OFFSETS = [
   [40, 90],
@@ -34,37 +40,6 @@ async function dragPointer(page, locator, offsets) {
     await page.mouse.move(startX + offsetX, startY + offsetY, { steps: 4 });
   }
   await page.mouse.up();
-}
-
-async function uploadPdf(page, buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Upload a PDF').click();
-  await (
-    await fileChooser
-  ).setFiles({ name: 'Lease.pdf', mimeType: 'application/pdf', buffer });
-}
-
-async function openSigningLink(page, { email }) {
-  await page.goto(
-    extractLink(await server.waitForMail(email, /Please sign/), '/sign/'),
-  );
-}
-
-async function typeSignature(page) {
-  await getButton(page, 'Sign').click();
-  await getButton(page, 'Type', 'radio').check();
-  await getButton(page, 'Use signature').click();
-}
-
-async function finishSigning(page) {
-  await getButton(page, 'Finish').click();
-  await page
-    .getByRole('checkbox', { name: /sign this document electronically/ })
-    .check();
-  await getButton(page, 'Sign document').click();
-  await expect(
-    page.getByRole('heading', { name: 'You’ve signed' }),
-  ).toBeVisible();
 }
 
 async function downloadCompletedPdf(page) {
