@@ -989,6 +989,7 @@ CREATE INDEX "campaign_recipients_opened" ON "campaign_recipients" USING btree (
 CREATE INDEX "campaign_recipients_clicked" ON "campaign_recipients" USING btree ("workspace_id","campaign_id","clicked_at","contact_id") WHERE "campaign_recipients"."clicked_at" is not null;--> statement-breakpoint
 CREATE INDEX "campaign_recipients_bounced" ON "campaign_recipients" USING btree ("workspace_id","campaign_id","bounced_at","contact_id") WHERE "campaign_recipients"."bounced_at" is not null;--> statement-breakpoint
 CREATE INDEX "campaign_recipients_unsubscribed" ON "campaign_recipients" USING btree ("workspace_id","campaign_id","unsubscribed_at","contact_id") WHERE "campaign_recipients"."unsubscribed_at" is not null;--> statement-breakpoint
+CREATE INDEX "campaign_recipients_readers" ON "campaign_recipients" USING btree ("workspace_id","contact_id") WHERE "campaign_recipients"."opened_at" is not null;--> statement-breakpoint
 CREATE INDEX "campaigns_newest" ON "campaigns" USING btree ("workspace_id","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "contacts_unique_email" ON "contacts" USING btree ("workspace_id","email");--> statement-breakpoint
 CREATE INDEX "contacts_newest" ON "contacts" USING btree ("workspace_id","created_at","id");--> statement-breakpoint

@@ -51,3 +51,19 @@ test('the field list names each field of the workspace once, in order', async ()
     { name: 'Town' },
   ]);
 });
+
+test('a field that only one of many contacts has is listed', async () => {
+  const { call, workspace } = await server.createOwner();
+  await server.query(
+    `insert into contacts (workspace_id, id, created_at, email, search_text, custom_fields)
+     select $1, gen_random_uuid(), now(), number || '@example.com', '',
+       jsonb_build_object(case when number = 999 then 'Size' else 'City' end, 'M')
+     from generate_series(1, 1000) as number`,
+    [workspace.id],
+  );
+
+  expect((await call(listCustomFields)).items).toEqual([
+    { name: 'City' },
+    { name: 'Size' },
+  ]);
+});

@@ -151,6 +151,10 @@ export const campaignRecipients = pgTable(
         )
         .where(isNotNull(table[`${event}At`])),
     ),
+    // For the segment rule "has opened", which would otherwise scan the whole table.
+    index('campaign_recipients_readers')
+      .on(table.workspaceId, table.contactId)
+      .where(isNotNull(table.openedAt)),
     defineCampaignReference('campaign_recipients_campaign', table),
     defineWorkspaceReference(
       'campaign_recipients_contact',

@@ -11,6 +11,8 @@ import {
 import { buildSelectionCondition } from './selection';
 import { contacts, type ContactRow } from './tables';
 
+const FIELD_SAMPLE_ROW_COUNT = 200;
+
 export async function getContact(
   context: WorkspaceContext,
   { id }: { id: string },
@@ -59,7 +61,8 @@ export async function listContactTags(context: WorkspaceContext) {
     select tag, sum(contact_count)::int as count
     from (
       select ${contacts.tags}, count(*) as contact_count
-      from ${contacts} where ${matchWorkspace(context, contacts)} group by ${contacts.tags}
+      from ${contacts} where ${matchWorkspace(context, contacts)} and ${contacts.tags} <> '{}'
+      group by ${contacts.tags}
     ) as tag_lists, unnest(tag_lists.tags) as tag
     group by tag order by count desc, tag limit 1000`);
   return { items: rows };
@@ -70,14 +73,25 @@ export async function listCustomFieldNames(
   context: WorkspaceContext,
   condition = matchWorkspace(context, contacts),
 ): Promise<string[]> {
-  const { rows } = await context.db.execute<{ name: string }>(sql`
-    select name from (
-      select jsonb_object_keys(${contacts.customFields}) as name
-      from ${contacts} where ${condition} and ${contacts.customFields} <> '{}'
-    ) as field_names group by name`);
-  return rows
-    .map(row => row.name)
-    .sort((first, second) => first.localeCompare(second));
+  async function listOtherNames(knownNames: string[], rowLimit: number | null) {
+    const { rows } = await context.db.execute<{ name: string }>(sql`
+      select distinct jsonb_object_keys(custom_fields) as name
+      from (
+        select ${contacts.customFields}
+        from ${contacts}
+        where ${condition} and ${contacts.customFields} - ${sql.param(knownNames)}::text[] <> '{}'
+        limit ${rowLimit}
+      ) as matches`);
+    return rows.map(row => row.name);
+  }
+
+  // A sample has nearly every name, so the full scan has few rows left to expand.
+  const sampleNames = await listOtherNames([], FIELD_SAMPLE_ROW_COUNT);
+  const otherNames =
+    sampleNames.length > 0 ? await listOtherNames(sampleNames, null) : [];
+  return [...new Set([...sampleNames, ...otherNames])].sort((first, second) =>
+    first.localeCompare(second),
+  );
 }
 
 export async function listCustomFields(context: WorkspaceContext) {
