@@ -15,7 +15,7 @@ import { getInstant, MINUTE_MS } from '../../platform/time/clock';
 import { users } from '../accounts';
 import { notifyUser } from '../notifications';
 import { createWorkspaceContext, memberships } from '../workspaces';
-import { matchVisibleRuns } from './rows';
+import { HAS_READ_AGREEMENTS, matchVisibleRuns } from './rows';
 import { agentRuns, agentSteps, type StepRow } from './tables';
 import { getShortSummary, getWriteTool } from './tools/catalogue';
 
@@ -46,6 +46,7 @@ function listPendingSteps({ db }: Context, condition: SQL | undefined) {
       title: sql<string>`${agentSteps.log} ->> 'summary'`,
       createdAt: agentSteps.createdAt,
       requester: { id: users.id, name: users.name, email: users.email },
+      hasReadAgreements: sql<boolean>`${HAS_READ_AGREEMENTS}`,
       totalCount: sql`count(*) over ()`.mapWith(Number),
     })
     .from(agentSteps)
@@ -62,7 +63,7 @@ function listPendingSteps({ db }: Context, condition: SQL | undefined) {
     .limit(MAX_LISTED_APPROVAL_COUNT);
 }
 
-/** Every waiting card for a member who may approve, and only their own for any other member. */
+/** The waiting cards of the runs that the actor may see. */
 export async function listPendingApprovals(
   context: MemberContext,
 ): Promise<PendingApprovals> {
@@ -99,7 +100,11 @@ export const notifyApproversJob = defineJob({
     await runInTransaction(
       await createWorkspaceContext(context, workspaceId),
       async transaction => {
-        for (const approver of await listApprovers(transaction)) {
+        const readerIds = [transaction.workspace.ownerId, step.requester.id];
+        const approvers = (await listApprovers(transaction)).filter(
+          ({ id }) => !step.hasReadAgreements || readerIds.includes(id),
+        );
+        for (const approver of approvers) {
           await notifyUser(transaction, {
             userId: approver.id,
             kind: 'approval',

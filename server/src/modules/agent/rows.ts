@@ -1,4 +1,13 @@
-import { asc, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import {
+  asc,
+  desc,
+  eq,
+  getTableColumns,
+  not,
+  or,
+  sql,
+  type SQL,
+} from 'drizzle-orm';
 import type { MemberContext, WorkspaceContext } from '../../platform/context';
 import {
   matchRecord,
@@ -9,16 +18,28 @@ import { agentRuns, agentSteps, type RunRow, type StepRow } from './tables';
 
 const { contactIds, undoState, ...stepColumns } = getTableColumns(agentSteps);
 
-/** A member sees their own runs. One who may approve sees them all. */
+/** Matches a run whose conversation has read agreements, which not every member may see. */
+export const HAS_READ_AGREEMENTS: SQL = sql`exists (
+  select from ${agentRuns} as related_run
+  join ${agentSteps} as step on step.workspace_id = related_run.workspace_id and step.run_id = related_run.id
+  where related_run.workspace_id = ${agentRuns.workspaceId}
+    and related_run.conversation_id = ${agentRuns.conversationId}
+    and step.tool in ('agreements_list', 'agreements_get', 'contacts_timeline'))`;
+
+/** The owner sees every run. A member sees their own and, with the right to approve, those that read no agreement. */
 export function matchVisibleRuns(
   context: MemberContext,
   ...conditions: SQL[]
 ): SQL {
-  const { canApproveAgent, userId } = context.actor;
+  const { role, canApproveAgent, userId } = context.actor;
+  const isVisibleToMember = or(
+    eq(agentRuns.userId, userId),
+    canApproveAgent ? not(HAS_READ_AGREEMENTS) : undefined,
+  );
   return matchWorkspace(
     context,
     agentRuns,
-    canApproveAgent ? undefined : eq(agentRuns.userId, userId),
+    role === 'owner' ? undefined : isVisibleToMember,
     ...conditions,
   );
 }
