@@ -57,7 +57,7 @@ function normalizeText(text: string): string {
 
 /** Accepts `expectedText` whatever its case, accents and spacing. */
 export function defineConfirmationSchema(expectedText: string) {
-  const message = `Type “${expectedText}” to confirm.`;
+  const message = `That doesn’t match “${expectedText}”.`;
   return z.object({
     confirmation: z
       .string(message)

@@ -354,6 +354,19 @@ test('a pending card is erased only after its decision', async () => {
   expect(await scanDatabase(server, person.terms)).toEqual([]);
 });
 
+test('notifications about a user with a one-word name are erased', async () => {
+  const owner = await createOwner();
+  const { firstName } = buildPerson();
+  const member = await server.createMember(owner, { name: firstName });
+  await member.call(leaveWorkspace, { id: owner.workspace.id });
+  expect(await scanDatabase(server, [firstName])).toContain('notifications');
+
+  await member.call(deleteAccount);
+  await server.runJobs();
+
+  expect(await scanDatabase(server, [firstName])).toEqual([]);
+});
+
 test('a namesake’s mentions are kept', async () => {
   const owner = await createOwner();
   const { fields, name } = buildPerson();

@@ -4,11 +4,14 @@ import type { Database } from './connection';
 
 export const BATCH_SIZE = 500;
 
-function listPrimaryKeyFields(table: PgTable) {
+/** Omits `workspaceId`: with an equality on that column, PostgreSQL does not seek by a row comparison that starts with it. */
+function listKeysetFields(table: PgTable) {
   const { columns, primaryKeys } = getTableConfig(table);
   const keyColumns =
     primaryKeys[0]?.columns ?? columns.filter(column => column.primary);
-  const fields = Object.entries(getTableColumns(table));
+  const fields = Object.entries(getTableColumns(table)).filter(
+    ([fieldName]) => fieldName !== 'workspaceId',
+  );
   return keyColumns.flatMap(({ name }) =>
     fields.filter(([, column]) => column.name === name),
   );
@@ -21,7 +24,7 @@ export async function* readInBatches<Table extends PgTable>(
   condition: SQL | undefined,
   batchSize = BATCH_SIZE,
 ): AsyncGenerator<Table['$inferSelect'][]> {
-  const keyFields = listPrimaryKeyFields(table);
+  const keyFields = listKeysetFields(table);
   const keyColumns = keyFields.map(([, column]) => column);
   let afterLastRow: SQL | undefined;
   while (true) {
