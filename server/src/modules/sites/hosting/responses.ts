@@ -1,10 +1,24 @@
 import type { Request, Response } from 'express';
+import { LRUCache } from 'lru-cache';
 import { renderSitePage, type Resource } from '../rendering/renderSite';
 import {
   findPage,
   type FormSubmission,
   type SiteView,
 } from '../rendering/siteView';
+
+// Browsers send only a few distinct Accept-Encoding values.
+const gzipSupportByHeader = new LRUCache<string, boolean, Request>({
+  max: 100,
+  memoMethod: (_header, _stale, { context: request }) =>
+    request.acceptsEncodings('gzip') !== false,
+});
+
+function acceptsGzip(request: Request): boolean {
+  return gzipSupportByHeader.memo(request.headers['accept-encoding'] ?? '', {
+    context: request,
+  });
+}
 
 /** A page has one path, whatever the case or trailing slash of the request. */
 export function normalizePath(requestPath: string): string {
@@ -24,7 +38,7 @@ export function sendResource(
     response.writeHead(304, resource.cacheHeaders).end();
     return;
   }
-  const { headers, body } = request.acceptsEncodings('gzip')
+  const { headers, body } = acceptsGzip(request)
     ? resource.gzip
     : resource.identity;
   response.writeHead(status, headers).end(body);

@@ -111,10 +111,14 @@ export function createSiteCache(context: Context) {
   }
   siteEvents.on('change', clearLookups);
 
+  // `get` spares a cache hit the promises of `forceFetch`.
   return {
-    findBySlug: (slug: string) => slugLookup.forceFetch(slug),
-    findByDomain: (domain: string) => domainLookup.forceFetch(domain),
+    findBySlug: (slug: string) =>
+      slugLookup.get(slug) ?? slugLookup.forceFetch(slug),
+    findByDomain: (domain: string) =>
+      domainLookup.get(domain) ?? domainLookup.forceFetch(domain),
     getRenderedSite: (site: HostedSite, basePath: string) =>
+      renderedSites.get(basePath + site.cacheKey) ??
       renderedSites.forceFetch(basePath + site.cacheKey, {
         context: { site, basePath },
       }),
