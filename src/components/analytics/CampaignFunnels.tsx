@@ -47,14 +47,18 @@ export function CampaignFunnels({
         {`People who clicked, then booked, then signed within ${FUNNEL_WINDOW_DAYS} days.`}
       </Text>
       {campaigns.length > 0 ? (
-        <Grid columnCount={columnCount}>
-          {shownCampaigns.map(campaign => (
-            <FunnelRow key={campaign.id} campaign={campaign} />
-          ))}
-        </Grid>
+        <View className="-mx-4">
+          <Grid columnCount={columnCount}>
+            {shownCampaigns.map(campaign => (
+              <FunnelRow key={campaign.id} campaign={campaign} />
+            ))}
+          </Grid>
+        </View>
       ) : (
         <View className="items-center gap-3 py-4">
-          <Text variant="label">No campaigns were sent in this period</Text>
+          <Text variant="label" className="text-center">
+            No campaigns were sent in this period
+          </Text>
           <Button
             label="Write a campaign"
             icon="email-outline"

@@ -21,7 +21,7 @@ export function FunnelRow({ campaign }: { campaign: CampaignFunnel }) {
   const navigation = useNavigation();
   const { id, title, startedAt, sent, opened, funnel } = campaign;
   return (
-    <View className="grow justify-between">
+    <View className="grow justify-between px-4">
       <Row
         title={title}
         subtitle={joinDetails(

@@ -43,6 +43,17 @@ export function MetricCard({
   children,
 }: MetricCardProps) {
   const { total, previousTotal, values, previousValues } = metric;
+  if ([...values, ...previousValues].every(value => value === 0)) {
+    return (
+      <Card overline={label} className="grow">
+        <Text variant="figure">0</Text>
+        <Text variant="small" tone="muted">
+          None in this period, or the one before.
+        </Text>
+      </Card>
+    );
+  }
+
   const isWeekly = values.length > MAX_DAILY_POINT_COUNT;
   const daysPerPoint = isWeekly ? 7 : 1;
   // A refund can make a day's spending negative, which the chart cannot draw.

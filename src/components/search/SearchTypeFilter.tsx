@@ -21,7 +21,7 @@ export function SearchTypeFilter({ type, onChange }: SearchTypeFilterProps) {
   ));
   // A mouse cannot scroll a row sideways.
   return useIsWide() ? (
-    <View className="flex-row flex-wrap gap-1">{pills}</View>
+    <View className="flex-row flex-wrap gap-2">{pills}</View>
   ) : (
     <PillRow>{pills}</PillRow>
   );

@@ -15,7 +15,7 @@ export function SearchScreen() {
   const selectedResult = useResultKeys(currentResults, openLink);
 
   return (
-    <Page title="Search" layout="form">
+    <Page title="Search">
       <SearchInput
         placeholder="Search your workspace"
         value={text}
