@@ -1,4 +1,4 @@
-import { lazy, type ReactNode } from 'react';
+import { lazy, Suspense, type ReactNode } from 'react';
 import { ErrorState } from '../components/ui';
 import { DataScopeProvider } from '../context/DataScopeProvider';
 import { SwitchWorkspaceContext } from '../context/SwitchWorkspaceContext';
@@ -27,7 +27,14 @@ function WorkspaceGate({
       <LaunchView />
     );
   }
-  return session.workspaces.length === 0 ? <WelcomeScreen /> : children;
+  // Suspending to the outer boundary would discard a new data scope without stopping it.
+  return session.workspaces.length === 0 ? (
+    <Suspense fallback={<LaunchView />}>
+      <WelcomeScreen />
+    </Suspense>
+  ) : (
+    children
+  );
 }
 
 interface SignedInAppProps {
