@@ -46,7 +46,7 @@ export function Page({
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         {isTopLevel && !isPane && <OfflineBanner />}
         <PageHeader {...headerProps} />
-        {!isTopLevel && <OfflineBanner />}
+        {!isTopLevel && !isPane && <OfflineBanner />}
         {layout === 'fill' ? (
           <View className="flex-1">{children}</View>
         ) : (

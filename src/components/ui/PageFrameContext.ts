@@ -8,6 +8,8 @@ export interface PageFrame {
   hasTabBar: boolean;
   /** A pane of a `SplitView`, which shows one offline banner for both. */
   isPane?: boolean;
+  /** A `PagedList` calls it with whether it has rows, once loaded. */
+  onListLoad?(hasRows: boolean): void;
 }
 
 export const PageFrameContext = createContext<PageFrame>({

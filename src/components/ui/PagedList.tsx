@@ -1,12 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { getErrorMessage, NetworkError } from '@worksprig/core/client';
-import type { ReactElement } from 'react';
+import { useContext, useEffect, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { PagedQuery } from '../../hooks/useOperationQuery';
 import { Button } from './Button';
 import { ErrorState } from './ErrorState';
 import { LoadingRows } from './LoadingRows';
 import { Notice } from './Notice';
+import { PageFrameContext } from './PageFrameContext';
 import { useRefreshControl } from './useRefreshControl';
 
 // Cells add 6 points on each side, which makes the page margin of 16.
@@ -15,6 +16,8 @@ const CONTENT_STYLE = {
   paddingTop: 6,
   paddingBottom: 16,
 };
+// The 640-point column of a form, plus a cell's padding.
+const NARROW_COLUMN_CLASSES = 'w-full max-w-[652px] self-center';
 // By default FlashList keeps the visible rows in place, which would hide a new first row.
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -25,6 +28,7 @@ interface PagedListProps<Item> {
   empty: ReactElement;
   /** Scrolls with the rows. */
   header?: ReactElement;
+  /** Makes a grid as wide as the page. Without it, rows keep to the column of a form. */
   columnCount?: number;
 }
 
@@ -53,6 +57,15 @@ export function PagedList<Item extends { id: string }>({
 }: PagedListProps<Item>) {
   const { items, error, refetch, loadNextPage } = query;
   const refreshControl = useRefreshControl(refetch);
+  const { isPane, onListLoad } = useContext(PageFrameContext);
+  const hasRows = items && items.length > 0;
+  const cellClassName = `p-1.5 ${columnCount || isPane ? '' : NARROW_COLUMN_CLASSES}`;
+
+  useEffect(() => {
+    if (hasRows !== undefined) {
+      onListLoad?.(hasRows);
+    }
+  }, [hasRows, onListLoad]);
 
   if (!items?.length) {
     const pendingState = error ? (
@@ -64,10 +77,12 @@ export function PagedList<Item extends { id: string }>({
       <ScrollView
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow gap-3 px-4 py-3"
+        contentContainerClassName="grow px-2.5 py-1.5"
       >
-        {header}
-        {items ? empty : pendingState}
+        <View className={`grow gap-3 ${cellClassName}`}>
+          {header}
+          {items ? empty : pendingState}
+        </View>
       </ScrollView>
     );
   }
@@ -78,13 +93,15 @@ export function PagedList<Item extends { id: string }>({
       numColumns={columnCount}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (
-        <View className="grow p-1.5">{renderRow(item, index)}</View>
+        <View className={`grow ${cellClassName}`}>
+          {renderRow(item, index)}
+        </View>
       )}
       ListHeaderComponent={
-        header && <View className="gap-3 p-1.5">{header}</View>
+        header && <View className={`gap-3 ${cellClassName}`}>{header}</View>
       }
       ListFooterComponent={
-        <View className="p-1.5">
+        <View className={cellClassName}>
           <ListFooter query={query} />
         </View>
       }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
 import type { IconName } from '../../theme/iconNames';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -44,8 +45,12 @@ export function Pill({
   );
 }
 
-/** One line of pills that scrolls sideways. */
+/** One line of pills that scrolls sideways. It wraps on a wide window, as a mouse cannot swipe. */
 export function PillRow({ children }: { children: ReactNode }) {
+  const isWide = useIsWide();
+  if (isWide) {
+    return <View className="flex-row flex-wrap gap-2">{children}</View>;
+  }
   return (
     <ScrollView
       horizontal

@@ -3,7 +3,7 @@ import {
   useNavigation,
   useRoute,
 } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   SafeAreaInsetsContext,
@@ -12,7 +12,7 @@ import {
 import { useIsWide } from '../../hooks/useIsWide';
 import type { RouteName } from '../../navigation/routeParams';
 import { OfflineBanner } from './OfflineBanner';
-import { PageFrameContext } from './PageFrameContext';
+import { PageFrameContext, type PageFrame } from './PageFrameContext';
 
 const PANE_FRAME = { isTopLevel: true, hasTabBar: false, isPane: true };
 
@@ -34,6 +34,8 @@ interface SplitViewProps {
   renderDetail(props: DetailPaneProps): ReactNode;
   /** Fills the detail pane while nothing is selected. */
   placeholder: ReactNode;
+  /** The list is not a sidebar destination, so it keeps its Back button on a wide window. */
+  isNested?: boolean;
 }
 
 /** A list beside its detail on a wide window, and one screen after the other on a phone. */
@@ -42,12 +44,23 @@ export function SplitView({
   renderList,
   renderDetail,
   placeholder,
+  isNested = false,
 }: SplitViewProps) {
   const navigation = useNavigation();
   const route = useRoute();
   const isWide = useIsWide();
   const insets = useSafeAreaInsets();
   const { id } = (route.params ?? {}) as { id?: string };
+  // Stays true once set, so that a filter without matches does not resize the list.
+  const [hasHadRows, setHasHadRows] = useState<boolean>();
+  const listFrame = useMemo<PageFrame>(
+    () => ({
+      ...PANE_FRAME,
+      isTopLevel: !isNested,
+      onListLoad: hasRows => setHasHadRows(previous => previous || hasRows),
+    }),
+    [isNested],
+  );
 
   if (!isWide) {
     return route.name === detailRoute && id
@@ -65,20 +78,31 @@ export function SplitView({
     navigation.dispatch(CommonActions.setParams({ id: selectedId }));
   const onClose =
     route.name === detailRoute ? navigation.goBack : () => selectRecord();
+  const hasDetailPane = id !== undefined || hasHadRows !== false;
   return (
     <View className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
       <OfflineBanner />
       <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>
-        <PageFrameContext value={PANE_FRAME}>
-          <View className="flex-1 flex-row">
-            <View className="w-5/12 min-w-80 max-w-[410px] border-r border-line">
+        <View className="flex-1 flex-row">
+          <View
+            className={
+              hasDetailPane
+                ? 'w-5/12 min-w-80 max-w-[410px] border-r border-line'
+                : 'flex-1 border-line'
+            }
+          >
+            <PageFrameContext value={listFrame}>
               {renderList({ selectedId: id, onOpen: selectRecord })}
-            </View>
-            <View key={id} className="flex-1">
-              {id ? renderDetail({ id, onClose }) : placeholder}
-            </View>
+            </PageFrameContext>
           </View>
-        </PageFrameContext>
+          {hasDetailPane && (
+            <View key={id} className="flex-1">
+              <PageFrameContext value={PANE_FRAME}>
+                {id ? renderDetail({ id, onClose }) : placeholder}
+              </PageFrameContext>
+            </View>
+          )}
+        </View>
       </SafeAreaInsetsContext>
     </View>
   );

@@ -6,13 +6,14 @@ export function AgentHistoryScreen() {
   return (
     <SplitView
       detailRoute="AgentRun"
+      isNested
       renderList={props => <RunListPane {...props} />}
       renderDetail={({ id }) => <RunDetailPane key={id} id={id} />}
       placeholder={
         <EmptyState
           icon="history"
-          title="Choose a task"
-          message="See each step, who approved it and what it cost."
+          title="No task selected"
+          message="Choose one to see each step, who approved it and what it cost."
         />
       }
     />

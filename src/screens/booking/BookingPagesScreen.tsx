@@ -6,6 +6,7 @@ export function BookingPagesScreen() {
   return (
     <SplitView
       detailRoute="BookingPageDetail"
+      isNested
       renderList={props => <BookingPageListPane {...props} />}
       renderDetail={props => <BookingPageDetailPane {...props} />}
       placeholder={

@@ -68,7 +68,7 @@ export function FollowUpsScreen({
         />
       }
     >
-      <View className="gap-3 px-4 pt-3">
+      <View className="w-full max-w-2xl gap-3 self-center px-4 pt-3">
         <PillRow>
           {buildOptions(VIEW_LABELS).map(({ value, label }) => (
             <Pill

@@ -6,6 +6,7 @@ export function MailingListsScreen() {
   return (
     <SplitView
       detailRoute="MailingListDetail"
+      isNested
       renderList={props => <MailingListsPane {...props} />}
       renderDetail={props => <MailingListDetailPane {...props} />}
       placeholder={

@@ -45,6 +45,7 @@ export function PendingChangesScreen() {
         !waitingEdits.every(isBlocked) && (
           <Button
             label="Sync now"
+            className="w-full max-w-[640px] self-center"
             icon="cloud-sync-outline"
             isLoading={syncNow.isPending}
             onPress={syncNow.run}
