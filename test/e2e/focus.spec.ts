@@ -76,7 +76,7 @@ test('a timer paused on one device continues and finishes on another', async ({
   await expect(
     getText(page, 'Enter a whole number of minutes from 1 to 180.'),
   ).toBeVisible();
-  await getButton(page, '45 min').click();
+  await getButton(page, '45 min', 'radio').click();
   await getButton(page, 'Start').click();
   await expect(page.getByRole('timer')).toHaveText(/^44:/);
   await getButton(page, 'Pause').click();

@@ -34,7 +34,7 @@ export function CampaignListPane({ selectedId, onOpen }: ListPaneProps) {
   return (
     <Page
       title="Campaigns"
-      subtitle="Emails to people who opted in"
+      subtitle="To people who opted in"
       layout="fill"
       actions={
         <>

@@ -28,14 +28,14 @@ export function ContactActionPills({ contact }: { contact: Contact }) {
         onPress={() => setIsFollowUpOpen(true)}
       />
       <Pill
-        label="Schedule"
-        icon="calendar-plus"
-        onPress={() => navigation.navigate('NewEvent', { contactId })}
-      />
-      <Pill
         label="Send agreement"
         icon="draw-pen"
         onPress={() => navigation.navigate('NewAgreement', { contactId })}
+      />
+      <Pill
+        label="Schedule"
+        icon="calendar-plus"
+        onPress={() => navigation.navigate('NewEvent', { contactId })}
       />
       <Pill label="Ask the agent" icon="creation-outline" onPress={openAgent} />
       {isFollowUpOpen && (

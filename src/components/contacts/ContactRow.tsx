@@ -44,6 +44,7 @@ export function ContactRow({
     contact.bounceCount >= BOUNCE_LIMIT && contact.consent !== 'unsubscribed';
   return (
     <ListRow
+      isCompact
       title={name}
       subtitle={joinDetails(
         name !== contact.email && contact.email,

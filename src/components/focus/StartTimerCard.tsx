@@ -8,10 +8,19 @@ import { View } from 'react-native';
 import { useTimerActions } from '../../hooks/focus/useTimerActions';
 import { useForm } from '../../hooks/useForm';
 import { useIsWide } from '../../hooks/useIsWide';
-import { Card, NumberField, Pill, SubmitButton, TextField } from '../ui';
+import {
+  Card,
+  NumberField,
+  SegmentedControl,
+  SubmitButton,
+  TextField,
+} from '../ui';
 import { TimerRing } from './TimerRing';
 
-const PRESET_MINUTES = [15, 25, 45, 60];
+const PRESET_OPTIONS = ['15', '25', '45', '60'].map(value => ({
+  value,
+  label: `${value} min`,
+}));
 
 export function StartTimerCard() {
   const isWide = useIsWide();
@@ -33,16 +42,14 @@ export function StartTimerCard() {
             fraction={plannedMin > 0 ? 1 : 0}
             caption={plannedMin > 0 ? 'Ready' : 'Choose a length'}
           />
-          <View className="flex-row flex-wrap justify-center gap-2">
-            {PRESET_MINUTES.map(minutes => (
-              <Pill
-                key={minutes}
-                label={`${minutes} min`}
-                isSelected={minutes === plannedMin}
-                onPress={() => form.setFieldValue('plannedMin', minutes)}
-              />
-            ))}
-          </View>
+          <SegmentedControl
+            label="Length"
+            options={PRESET_OPTIONS}
+            value={String(plannedMin)}
+            onChange={minutes =>
+              form.setFieldValue('plannedMin', Number(minutes))
+            }
+          />
           <NumberField
             name="plannedMin"
             label="Minutes"

@@ -33,10 +33,10 @@ export function FigureCard({
   caption,
   onPress,
 }: FigureCardProps) {
-  const className = `grow rounded-xl border border-t-4 border-line bg-surface px-3.5 py-3 ${TOP_ACCENT_CLASSES[status]}`;
+  const className = `grow rounded-xl border border-t-4 border-line bg-surface p-3 ${TOP_ACCENT_CLASSES[status]}`;
   const content = (
     <>
-      <View className="flex-row items-center justify-between gap-1">
+      <View className="flex-row items-center justify-between">
         <Text variant="overline" tone="secondary" className="shrink">
           {label}
         </Text>

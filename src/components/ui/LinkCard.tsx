@@ -2,6 +2,7 @@ import { Linking, View } from 'react-native';
 import { useServices } from '../../context/ServicesContext';
 import { useAction } from '../../hooks/useAction';
 import { Card } from './Card';
+import { IconButton } from './IconButton';
 import { Pill } from './Pill';
 import { Text } from './Text';
 import { showToast } from './ToastHost';
@@ -26,7 +27,17 @@ export function LinkCard({ label, url, shareTitle }: LinkCardProps) {
     }
   });
   return (
-    <Card overline={label}>
+    <Card
+      overline={label}
+      action={
+        <IconButton
+          icon="open-in-new"
+          label="Open link"
+          variant="plain"
+          onPress={() => Linking.openURL(url)}
+        />
+      }
+    >
       <Text selectable variant="medium" tone="action">
         {url}
       </Text>
@@ -42,12 +53,6 @@ export function LinkCard({ label, url, shareTitle }: LinkCardProps) {
           accessibilityLabel="Share link"
           icon="share-variant-outline"
           onPress={shareLink.run}
-        />
-        <Pill
-          label="Open"
-          accessibilityLabel="Open link"
-          icon="open-in-new"
-          onPress={() => Linking.openURL(url)}
         />
       </View>
     </Card>

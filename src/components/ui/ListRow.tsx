@@ -14,6 +14,8 @@ interface ListRowProps {
   badge?: string;
   leading?: ReactNode;
   isSelected?: boolean;
+  /** One line each for `title` and `subtitle`, for a long list that is scanned quickly. */
+  isCompact?: boolean;
   onPress(): void;
   onLongPress?(): void;
 }
@@ -26,9 +28,11 @@ export function ListRow({
   badge,
   leading,
   isSelected,
+  isCompact,
   onPress,
   onLongPress,
 }: ListRowProps) {
+  const lineCount = isCompact ? 1 : 2;
   return (
     <Touchable
       onPress={onPress}
@@ -38,13 +42,13 @@ export function ListRow({
       {leading}
       <View className="flex-1">
         <View className="flex-row items-center gap-2">
-          <Text variant="heading" numberOfLines={1} className="flex-1">
+          <Text variant="heading" numberOfLines={lineCount} className="flex-1">
             {title}
           </Text>
           {badge ? <Badge label={badge} status={status} /> : null}
         </View>
         {subtitle ? (
-          <Text variant="small" tone="muted" numberOfLines={1}>
+          <Text variant="small" tone="muted" numberOfLines={lineCount}>
             {subtitle}
           </Text>
         ) : null}

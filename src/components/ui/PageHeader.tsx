@@ -41,7 +41,7 @@ export function PageHeader({
             role="heading"
             aria-level={1}
             variant={isTopLevel ? 'title' : 'heading'}
-            numberOfLines={isTopLevel ? 2 : 1}
+            numberOfLines={isTopLevel || !subtitle ? 2 : 1}
           >
             {title}
           </Text>
@@ -50,7 +50,7 @@ export function PageHeader({
           <Text
             variant={isTopLevel ? 'small' : 'caption'}
             tone="muted"
-            numberOfLines={1}
+            numberOfLines={2}
           >
             {subtitle}
           </Text>

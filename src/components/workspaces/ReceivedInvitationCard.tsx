@@ -57,6 +57,7 @@ export function ReceivedInvitationCard({
         <Button
           label="Decline"
           variant="secondary"
+          className="grow"
           isDisabled={!isOnline}
           onPress={confirmDecline}
         />

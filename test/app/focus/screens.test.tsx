@@ -52,7 +52,7 @@ describe('timer', () => {
   test('starts with the chosen preset and label', async () => {
     const app = await renderFocus('timer', { focus_sessions_create: SESSION });
 
-    await pressButton('45 min');
+    await pressButton('45 min', 'radio');
     await enterText('What are you working on?', 'Accounts');
     await pressButton('Start');
 
