@@ -23,7 +23,7 @@ test('an unsubscribed contact rejoins through the form of a new list', async ({
   await signInAs(page, owner.user.email, 'mailing-lists');
   await getButton(page, 'Create a list').click();
   await getField(page, 'Name').fill('Monthly news');
-  await getField(page, 'Link').fill(owner.workspace.id);
+  await getField(page, 'Link name').fill(owner.workspace.id);
   await page.getByRole('switch', { name: 'Send a welcome email' }).click();
   await getButton(page, 'Save').click();
   const formUrl = `${server.url}/join/${owner.workspace.id}`;

@@ -27,7 +27,7 @@ test('a guest opens a new press kit and downloads its logo and design', async ({
   });
   await signInAs(page, owner.user.email, 'press-kits');
   await getButton(page, 'Create a press kit').click();
-  await getField(page, 'Page link').fill(slug);
+  await getField(page, 'Link name').fill(slug);
   await getField(page, 'Bio').fill('A studio by the water.');
   const fileChooser = page.waitForEvent('filechooser');
   await getButton(page, 'Add logo').click();

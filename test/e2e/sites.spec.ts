@@ -36,7 +36,7 @@ test('a member builds three pages, previews them and publishes', async ({
   const owner = await server.createOwner();
   await signInAs(page, owner.user.email, 'sites');
   await getButton(page, 'Create a site').click();
-  await getField(page, 'Link').fill(owner.workspace.id);
+  await getField(page, 'Link name').fill(owner.workspace.id);
   await getButton(page, 'Journal', 'radio').click();
   await expectAccessiblePage(page);
   await getButton(page, 'Create site').click();

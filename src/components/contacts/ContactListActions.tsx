@@ -11,7 +11,7 @@ const SHORTCUTS = [
   {
     route: 'MailingLists',
     label: 'Mailing lists',
-    icon: 'format-list-bulleted',
+    icon: 'playlist-check',
   },
 ] as const;
 

@@ -39,7 +39,7 @@ export function MailingListForm({ list, onSaved }: MailingListFormProps) {
       />
       <TextField
         name="slug"
-        label="Link"
+        label="Link name"
         kind="url"
         hint={
           list && slug !== list.slug

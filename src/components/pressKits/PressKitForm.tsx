@@ -90,7 +90,7 @@ export function PressKitForm({
       <TextField name="title" label="Title" onChangeText={changeTitle} />
       <TextField
         name="slug"
-        label="Page link"
+        label="Link name"
         kind="url"
         hint={
           kit && slug !== kit.slug

@@ -29,7 +29,7 @@ export function SlugSheet({ site, onClose }: { site: Site; onClose(): void }) {
     >
       <TextField
         name="slug"
-        label="Link"
+        label="Link name"
         kind="url"
         hint="The old link stops working at once."
       />

@@ -70,6 +70,7 @@ export function ReferralsScreen() {
       layout="fill"
     >
       <PagedList
+        columnCount={1}
         query={referrals}
         header={<ReferralSummary />}
         renderRow={referral => <ReferralRow referral={referral} />}

@@ -53,7 +53,7 @@ export function NewSiteScreen({ navigation }: ScreenProps<'NewSite'>) {
       <TextField name="name" label="Site name" onChangeText={changeName} />
       <TextField
         name="slug"
-        label="Link"
+        label="Link name"
         kind="url"
         hint={`${api.serverUrl}/s/${form.values.slug}`}
       />

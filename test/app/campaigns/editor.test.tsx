@@ -101,6 +101,9 @@ test('an incomplete block stops the review and says what it lacks', async () => 
   await pressButton('Review and send');
 
   expect(await screen.findByText('Give the button a link.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('Not ready to send. Give the button a link.'),
+  ).toBeOnTheScreen();
   expect(screen.queryByText('Recipients')).toBeNull();
 });
 

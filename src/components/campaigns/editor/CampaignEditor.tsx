@@ -6,7 +6,7 @@ import {
   sendCampaign,
   type Campaign,
 } from '@worksprig/core/campaigns';
-import { joinDetails } from '@worksprig/core/common';
+import { joinDetails, validateInput } from '@worksprig/core/common';
 import { FormikProvider } from 'formik';
 import { useState } from 'react';
 import { ScrollView, View } from 'react-native';
@@ -55,12 +55,14 @@ export function CampaignEditor({ campaign, onDone }: CampaignEditorProps) {
     navigation.navigate('CampaignPreview', { id });
   }
 
+  // The invalid block may be scrolled out of view, so the footer repeats its error.
+  const validation = validateInput(completeCampaignSchema, form.values);
   const footer = (
     <>
       <AutosaveNotice autosave={autosave} />
-      {form.submitCount > 0 && !form.isValid && (
+      {form.submitCount > 0 && !validation.success && (
         <Text variant="small" tone="danger-ink">
-          Check the fields marked in red.
+          {`Not ready to send. ${Object.values(validation.errors)[0]}`}
         </Text>
       )}
       <View className="flex-row items-start justify-end gap-3">
