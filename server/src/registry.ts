@@ -36,8 +36,6 @@ import type { ServerModule } from './platform/module';
 import { sweepPlatformJob } from './platform/sweepJob';
 
 export const MODULES: readonly ServerModule[] = [
-  // First, because it answers every path on a custom domain.
-  sitesModule,
   accountsModule,
   workspacesModule,
   filesModule,
@@ -53,6 +51,7 @@ export const MODULES: readonly ServerModule[] = [
   designsModule,
   campaignsModule,
   agreementsModule,
+  sitesModule,
   pressKitsModule,
   focusModule,
   agentModule,

@@ -33,6 +33,8 @@ export interface ServerModule {
     context: Context,
     onStop: (stop: StopFunction) => void,
   ): void;
+  /** Like `registerPages`, but ahead of all middleware, so these routes set their own security headers. */
+  registerFirst?: ServerModule['registerPages'];
   /** Starts a long-lived listener in each process that runs jobs. */
   startListener?(context: Context): Promise<StopFunction | undefined>;
 

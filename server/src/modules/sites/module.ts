@@ -39,8 +39,8 @@ export const sitesModule: ServerModule = {
       managesTransactions: true,
     }),
   ],
-  registerPages(router, context, onStop) {
-    registerLiveRoutes(router, context, onStop);
+  registerFirst: registerLiveRoutes,
+  registerPages(router, context) {
     registerFontRoutes(router);
     registerPreviewRoute(router, context);
   },

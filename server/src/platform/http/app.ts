@@ -1,11 +1,11 @@
 import express, { type Express, type RequestHandler } from 'express';
-import helmet from 'helmet';
 import type { Context } from '../context';
 import { NotFoundError } from '../errors';
 import type { ServerModule, StopFunction } from '../module';
 import { resolveServerPath } from '../paths';
 import { createErrorHandler } from './errorHandler';
 import { registerOperations, type Authenticate } from './routes';
+import { setSecurityHeaders } from './securityHeaders';
 
 interface HttpAppOptions {
   modules: readonly ServerModule[];
@@ -21,17 +21,10 @@ export function createHttpApp(
   const app = express();
   app.set('trust proxy', context.settings.TRUST_PROXY);
   app.set('etag', false);
-  app.use(
-    helmet({
-      // Each kind of page sets its own policy, including who may frame it.
-      contentSecurityPolicy: false,
-      xFrameOptions: false,
-      // Mail clients and custom domains load our images and fonts.
-      crossOriginResourcePolicy: { policy: 'cross-origin' },
-      // A customer's domain may have subdomains that we do not serve.
-      strictTransportSecurity: { includeSubDomains: false },
-    }),
-  );
+  for (const serverModule of modules) {
+    serverModule.registerFirst?.(app, context, onStop);
+  }
+  app.use(setSecurityHeaders);
 
   app.use('/assets', express.static(resolveServerPath('assets')));
   for (const serverModule of modules) {

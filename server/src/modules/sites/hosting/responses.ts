@@ -1,5 +1,6 @@
 import type { Request, Response } from 'express';
 import { LRUCache } from 'lru-cache';
+import { STATIC_PAGE_HEADERS } from '../../../platform/http/securityHeaders';
 import { renderSitePage, type Resource } from '../rendering/renderSite';
 import {
   findPage,
@@ -57,6 +58,7 @@ export function sendUncachedPage(
   }
   response
     .set({
+      ...STATIC_PAGE_HEADERS,
       'Content-Security-Policy': view.contentSecurityPolicy,
       'Cache-Control': 'no-store',
       'X-Robots-Tag': 'noindex',

@@ -2,6 +2,7 @@ import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
 import type { SitePage } from '@worksprig/core/sites';
 import escapeHtml from 'escape-html';
+import { STATIC_PAGE_HEADERS } from '../../../platform/http/securityHeaders';
 import { renderDocument } from '../../../platform/pages/sendPage';
 import { hashToken } from '../../../platform/tokens';
 import { SiteDocument } from './SiteDocument';
@@ -31,6 +32,7 @@ async function buildResource(view: SiteView, mediaType: string, text: string) {
   const buildVariant = (body: Buffer, encodingHeaders = {}) => ({
     body,
     headers: {
+      ...STATIC_PAGE_HEADERS,
       ...cacheHeaders,
       ...encodingHeaders,
       'Content-Type': `${mediaType}; charset=utf-8`,
