@@ -5,6 +5,7 @@ const createdAt = '2027-01-04T09:00:00.000Z';
 
 export const FIXTURE_CAMPAIGN: Campaign = {
   id: '00000000-0000-4000-8000-000000000c01',
+  workspaceId: '00000000-0000-4000-8000-000000000002',
   subject: 'Spring timetable',
   previewText: '',
   senderName: 'Riverside Yoga',

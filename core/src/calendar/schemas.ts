@@ -52,6 +52,7 @@ export const eventTargetSchema = z.object({
 /** One occurrence. The occurrences of a series share an `id` and differ in `startDate`. */
 export const eventSchema = z.object({
   id: z.string(),
+  workspaceId: z.string(),
   title: z.string(),
   start: z.string(),
   end: z.string(),

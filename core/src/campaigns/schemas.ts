@@ -47,6 +47,7 @@ export const campaignFieldsSchema = z.object({
 
 export const campaignSummarySchema = z.object({
   id: z.string(),
+  workspaceId: z.string(),
   subject: z.string(),
   previewText: z.string(),
   senderName: z.string(),

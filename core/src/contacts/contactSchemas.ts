@@ -44,6 +44,8 @@ export const contactFieldsSchema = z.object({
 
 export const contactSchema = z.object({
   id: z.string(),
+  /** Absent only from a contact whose creation is still queued on a device. */
+  workspaceId: z.string().optional(),
   email: z.string(),
   firstName: z.string(),
   lastName: z.string(),

@@ -76,6 +76,7 @@ export const segmentCriteriaSchema = z.object({
 
 export const segmentSchema = segmentFieldsSchema.extend({
   id: z.string(),
+  workspaceId: z.string(),
   createdAt: z.string(),
 });
 

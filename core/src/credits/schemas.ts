@@ -12,6 +12,7 @@ export const LEDGER_REASONS = [
 
 export const ledgerEntrySchema = z.object({
   id: z.string(),
+  workspaceId: z.string(),
   delta: z.number().int(),
   reason: z.enum(LEDGER_REASONS),
   description: z.string(),

@@ -48,6 +48,28 @@ export const createApiKey = defineOperation({
   secretFields: ['secret'],
 });
 
+export const getApiKey = defineOperation({
+  name: 'api_keys_get',
+  summary: 'Read an API key, without its secret',
+  method: 'GET',
+  path: '/api-keys/{id}',
+  access: 'member',
+  effect: 'read',
+  input: idObjectSchema,
+  output: apiKeySchema,
+});
+
+export const renameApiKey = defineOperation({
+  name: 'api_keys_update',
+  summary: 'Change the label of an API key',
+  method: 'PATCH',
+  path: '/api-keys/{id}',
+  access: 'member',
+  effect: 'write',
+  input: createApiKey.input.extend({ id: idSchema }),
+  output: apiKeySchema,
+});
+
 export const revokeApiKey = defineOperation({
   name: 'api_keys_delete',
   summary: 'Revoke an API key',

@@ -1,6 +1,5 @@
 import * as z from 'zod';
 import {
-  APP_AND_KEY,
   defineOperation,
   definePage,
   emptySchema,
@@ -79,7 +78,6 @@ export const listMembers = defineOperation({
   method: 'GET',
   path: '/members',
   access: 'member',
-  callers: APP_AND_KEY,
   effect: 'read',
   input: pageInputSchema,
   output: definePage(memberSchema),

@@ -32,8 +32,10 @@ export const workspaceSchema = z.object({
 });
 
 export const memberSchema = z.object({
-  /** The member's user id. */
+  /** The same as `userId`. */
   id: z.string(),
+  workspaceId: z.string(),
+  userId: z.string(),
   name: z.string(),
   email: z.string(),
   role: z.enum(ROLES),

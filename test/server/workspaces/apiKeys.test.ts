@@ -4,6 +4,7 @@ import {
   API_KEY_REQUESTS_PER_MINUTE,
   createWorkspace,
   listApiKeys,
+  listMembers,
   revokeApiKey,
 } from '@worksprig/core/workspaces';
 import { expect, test } from 'vitest';
@@ -124,4 +125,10 @@ test('the owner can revoke a member’s key', async () => {
   await owner.call(revokeApiKey, { id: key.apiKey.id });
 
   expect((await key.send(getCredits)).status).toBe(401);
+});
+
+test('a key cannot list the members', async () => {
+  const { key } = await createOwnerWithKey();
+
+  expect((await key.send(listMembers)).status).toBe(403);
 });

@@ -12,6 +12,10 @@ export async function createKeyClient(account, server) {
   };
 }
 
+async function createKeyInput(owner, server) {
+  return { id: (await createKeyClient(owner, server)).apiKey.id };
+}
+
 async function createMemberInput(owner, server) {
   return { id: (await server.createMember(owner)).user.id };
 }
@@ -54,9 +58,12 @@ export const operationSamples = {
   invitations_accept: createReceivedInvitationInput,
   invitations_decline: createReceivedInvitationInput,
   api_keys_create: () => ({ label: 'Script' }),
-  api_keys_delete: async (owner, server) => ({
-    id: (await createKeyClient(owner, server)).apiKey.id,
+  api_keys_get: createKeyInput,
+  api_keys_update: async (owner, server) => ({
+    ...(await createKeyInput(owner, server)),
+    label: 'Shop',
   }),
+  api_keys_delete: createKeyInput,
 };
 
 export const emailSamples = {

@@ -69,6 +69,29 @@ export async function createApiKey(
   return { ...requireRow(rows, 'API key'), secret };
 }
 
+export async function getApiKey(
+  context: MemberContext,
+  { id }: { id: string },
+) {
+  const rows = await context.db
+    .select()
+    .from(apiKeys)
+    .where(and(matchManagedKeys(context), eq(apiKeys.id, id)));
+  return requireRow(rows, 'API key');
+}
+
+export async function renameApiKey(
+  context: MemberContext,
+  { id, label }: { id: string; label: string },
+) {
+  const rows = await context.db
+    .update(apiKeys)
+    .set({ label })
+    .where(and(matchManagedKeys(context), eq(apiKeys.id, id)))
+    .returning();
+  return requireRow(rows, 'API key');
+}
+
 export async function revokeApiKey(
   context: MemberContext,
   { id }: { id: string },

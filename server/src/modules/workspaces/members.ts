@@ -16,6 +16,8 @@ function selectMembers({ db }: WorkspaceContext) {
   return db
     .select({
       id: users.id,
+      workspaceId: memberships.workspaceId,
+      userId: memberships.userId,
       name: users.name,
       email: users.email,
       role: memberships.role,

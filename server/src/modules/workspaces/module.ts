@@ -1,7 +1,13 @@
 import * as operations from '@worksprig/core/workspaces';
 import { defineHandler } from '../../platform/http/handler';
 import type { ServerModule } from '../../platform/module';
-import { createApiKey, listApiKeys, revokeApiKey } from './apiKeys';
+import {
+  createApiKey,
+  getApiKey,
+  listApiKeys,
+  renameApiKey,
+  revokeApiKey,
+} from './apiKeys';
 import {
   createInvitation,
   listInvitations,
@@ -33,6 +39,8 @@ export const workspacesModule: ServerModule = {
     defineHandler(operations.declineInvitation, consumeInvitation),
     defineHandler(operations.listApiKeys, listApiKeys),
     defineHandler(operations.createApiKey, createApiKey),
+    defineHandler(operations.getApiKey, getApiKey),
+    defineHandler(operations.renameApiKey, renameApiKey),
     defineHandler(operations.revokeApiKey, revokeApiKey),
   ],
 };

@@ -11,6 +11,7 @@ const MAX_RESULT_BYTES = 3500;
 const SAMPLE_SIZE = 5;
 const MAX_NAMED_ITEM_COUNT = 20;
 const OMITTED_FIELDS = [
+  'workspaceId',
   'updatedAt',
   'nextCursor',
   'fields',
