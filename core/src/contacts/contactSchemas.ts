@@ -98,6 +98,17 @@ export function lacksConsentSource(
   return fields.consent === 'opted_in' && !fields.consentSource;
 }
 
+/** A write that sends the whole record back must not carry its consent over to a new address. */
+export function repeatsConsent(
+  fields: Partial<Pick<ContactFields, 'consent' | 'consentSource'>>,
+  previous: Contact,
+): boolean {
+  return (
+    fields.consent === previous.consent &&
+    fields.consentSource === previous.consentSource
+  );
+}
+
 export function mergeCustomFields(
   current: CustomFields,
   changes: CustomFields = {},

@@ -1,6 +1,7 @@
 import type { OperationInput } from '../common';
 import {
   mergeCustomFields,
+  repeatsConsent,
   type Contact,
   type ContactFields,
   type CustomFields,
@@ -69,6 +70,7 @@ function applyChanges(
   const requestedConsent = consent ?? result.consent;
   const changesConsent =
     result.consent !== 'unsubscribed' &&
+    !repeatsConsent({ consent, consentSource }, contact) &&
     (requestedConsent !== result.consent || consentSource);
   return changesConsent
     ? {

@@ -8,6 +8,7 @@ import {
   emptySchema,
   idObjectSchema,
   idSchema,
+  instantSchema,
   pageInputSchema,
 } from '../common';
 import {
@@ -104,6 +105,8 @@ export const createContact = defineOperation({
   input: contactFieldsSchema.partial().extend({
     id: idSchema.optional(),
     email: contactFieldsSchema.shape.email,
+    /** When an opt-in was given. The default is now. */
+    consentAt: instantSchema.nullish(),
   }),
   output: contactSchema,
 });

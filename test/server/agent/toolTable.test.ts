@@ -50,6 +50,7 @@ const AUTO_APPROVED_FOR_OWNER_TOOLS = [
 ];
 // Shown as the card's target or audience, or replaced by its revision.
 const UNLISTED_ARGUMENTS = [
+  'consentAt',
   'id',
   'expectedRevision',
   'draftVersion',

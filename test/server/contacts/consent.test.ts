@@ -99,3 +99,35 @@ test('an unsubscribe applies to one workspace only', async () => {
 
   expect(contact.consent).toBe('opted_in');
 });
+
+test.each(['opted_in', 'unsubscribed'])(
+  'a new address does not take the consent %s from a record that is sent back whole',
+  async consent => {
+    const contact = await createSampleContact(owner, { ...OPTED_IN, consent });
+
+    const updatedContact = await owner.call(updateContact, {
+      ...contact,
+      email: generateEmail(),
+    });
+
+    expect(updatedContact.consent).toBe('unknown');
+  },
+);
+
+test('a new contact keeps the time of its opt-in', async () => {
+  const consentAt = '2024-03-05T10:00:00.000Z';
+
+  const contact = await createSampleContact(owner, { ...OPTED_IN, consentAt });
+
+  expect(contact.consentAt).toBe(consentAt);
+});
+
+test('an opt-in time in the future is refused', async () => {
+  const response = await owner.send(createContact, {
+    ...OPTED_IN,
+    email: generateEmail(),
+    consentAt: '2199-01-01T00:00:00Z',
+  });
+
+  expect(Object.keys(response.body.errors)).toEqual(['consentAt']);
+});

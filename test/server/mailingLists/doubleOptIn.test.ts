@@ -1,10 +1,15 @@
-import { listContacts, updateContact } from '@worksprig/core/contacts';
+import {
+  BOUNCE_LIMIT,
+  listContacts,
+  updateContact,
+} from '@worksprig/core/contacts';
 import {
   deleteMailingList,
   getMailingList,
   updateMailingList,
 } from '@worksprig/core/mailingLists';
 import { beforeEach, describe, expect, test } from 'vitest';
+import { recordBounce } from '../../../server/src/modules/contacts';
 import { DAY_MS } from '../../../server/src/platform/time/clock';
 import { createSampleContact, OPTED_IN } from '../contacts/samples';
 import { extractLink } from '../support/testAccounts';
@@ -286,5 +291,24 @@ describe('the welcome email', () => {
     await confirmLink(await requestConfirmationLink());
 
     expect(await listSubjects()).not.toContain(WELCOME_EMAIL.subject);
+  });
+});
+
+describe('after a bounced address confirms an opt-in', () => {
+  beforeEach(async () => {
+    for (let index = 0; index < BOUNCE_LIMIT; index++) {
+      await recordBounce(owner.context, email);
+    }
+    await confirmLink(await requestConfirmationLink());
+  });
+
+  test('its bounce count is zero', async () => {
+    expect((await findContact()).bounceCount).toBe(0);
+  });
+
+  test('its next bounce counts as the first', async () => {
+    await recordBounce(owner.context, email);
+
+    expect((await findContact()).bounceCount).toBe(1);
   });
 });

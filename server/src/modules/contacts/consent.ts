@@ -3,7 +3,7 @@ import {
   CONSENT_SOURCE_MESSAGE,
   lacksConsentSource,
   type Consent,
-  type ContactFields,
+  type Contact,
 } from '@worksprig/core/contacts';
 import { eq, ne, sql, type SQL } from 'drizzle-orm';
 import type { Actor, WorkspaceContext } from '../../platform/context';
@@ -104,10 +104,15 @@ export async function confirmOptIn(
   evidence: { source: string; wording: string },
 ): Promise<void> {
   await lockAddresses(context);
+  // The confirmation mail arrived, so earlier bounces no longer describe the address.
   await context.db
     .update(addressRecords)
-    .set({ unsubscribedAt: null })
+    .set({ unsubscribedAt: null, bounceCount: 0 })
     .where(matchAddressRecord(context, contact.email));
+  await context.db
+    .update(contacts)
+    .set({ bounceCount: 0 })
+    .where(matchRecord(context, contacts, contact.id));
   await writeConsent(context, contact.id, { consent: 'opted_in', ...evidence });
 }
 
@@ -167,7 +172,7 @@ export async function inheritAddressRecord(
 export async function applyRequestedConsent(
   context: WorkspaceContext & { actor?: Actor },
   contact: ContactRow,
-  { consent = contact.consent, consentSource }: Partial<ContactFields>,
+  { consent = contact.consent, consentSource, consentAt }: Partial<Contact>,
 ): Promise<void> {
   const isUnchanged =
     consent === contact.consent &&
@@ -194,6 +199,7 @@ export async function applyRequestedConsent(
     await writeConsent(context, contact.id, {
       consent,
       source: consentSource ?? '',
+      at: consent === 'opted_in' && consentAt ? consentAt : undefined,
     });
   }
 }

@@ -3,6 +3,7 @@ import {
   buildContactSearchText,
   MAX_CUSTOM_FIELD_COUNT,
   mergeCustomFields,
+  repeatsConsent,
   type ContactFields,
   type CustomFields,
 } from '@worksprig/core/contacts';
@@ -16,12 +17,14 @@ import {
   requireRow,
 } from '../../platform/database/queries';
 import { ConflictError, ValidationError } from '../../platform/errors';
+import { getInstant, MINUTE_MS } from '../../platform/time/clock';
 import { buildRecordValues } from '../workspaces';
 import { lockAddresses } from './addressRecords';
 import { applyRequestedConsent, inheritAddressRecord } from './consent';
 import { getContact } from './readContacts';
 import { contacts, UNIQUE_EMAIL_CONSTRAINT, type ContactRow } from './tables';
 
+const MAX_CLOCK_SKEW_MS = 5 * MINUTE_MS;
 const DUPLICATE_EMAIL_MESSAGE =
   'Another contact already has this email address.';
 
@@ -54,9 +57,13 @@ export async function createContact(
   {
     consent,
     consentSource,
+    consentAt,
     ...input
   }: ParsedInput<typeof operations.createContact>,
 ): Promise<ContactRow> {
+  if (consentAt && consentAt > getInstant(context.clock, MAX_CLOCK_SKEW_MS)) {
+    throw new ValidationError({ consentAt: 'Choose a time in the past.' });
+  }
   const fields = {
     ...input,
     firstName: input.firstName ?? '',
@@ -79,6 +86,7 @@ export async function createContact(
   await applyRequestedConsent(context, await getContact(context, contact), {
     consent,
     consentSource,
+    consentAt,
   });
   return getContact(context, contact);
 }
@@ -111,10 +119,12 @@ export async function updateContact(
   if (merged.email !== previous.email) {
     await inheritAddressRecord(context, merged);
   }
-  await applyRequestedConsent(context, await getContact(context, { id }), {
-    consent,
-    consentSource,
-  });
+  if (!repeatsConsent({ consent, consentSource }, previous)) {
+    await applyRequestedConsent(context, await getContact(context, { id }), {
+      consent,
+      consentSource,
+    });
+  }
   return getContact(context, { id });
 }
 
