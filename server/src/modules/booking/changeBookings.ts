@@ -176,6 +176,7 @@ export async function moveEventBookings(
     context,
     eq(bookings.eventId, eventId),
   )) {
+    await consumeFreeMailQuota(context, booking.email);
     await moveBooking(context, booking, event);
   }
 }

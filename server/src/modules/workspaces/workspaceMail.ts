@@ -41,11 +41,15 @@ export async function consumeFreeMailQuota(
   recipient: string,
 ): Promise<void> {
   const { rateLimiter, workspace, actor } = context;
-  await rateLimiter.consume(RECIPIENT_LIMIT, `${workspace.id} ${recipient}`);
+  // Anyone can create more workspaces, so those of one owner share their caps.
+  await rateLimiter.consume(
+    RECIPIENT_LIMIT,
+    `${workspace.ownerId} ${recipient}`,
+  );
   if (actor) {
     await rateLimiter.consume(USER_LIMIT, actor.userId);
   }
-  await rateLimiter.consume(WORKSPACE_LIMIT, workspace.id);
+  await rateLimiter.consume(WORKSPACE_LIMIT, workspace.ownerId);
 }
 
 export async function getSenderIdentity({ db, workspace }: WorkspaceContext) {
