@@ -123,7 +123,10 @@ export async function listPartyUserIds(
   return [...new Set(userIds.filter(userId => userId !== null))];
 }
 
-/** Limits an original to the parties of the agreements that use it. Every member may read a template's. */
+/**
+ * Limits an original to the parties of the agreements that use it. Every member may read a
+ * template's. Call it before `lockAddresses`, to keep one lock order.
+ */
 export async function refreshOriginalReaders(
   context: WorkspaceContext,
   fileId: string,

@@ -54,8 +54,8 @@ export async function sendAgreement(
     `Sent by ${formatIdentity(sender)}`,
     getClientIp(context),
   );
-  await linkSignersToContacts(context, draft.signers);
   await refreshOriginalReaders(context, draft.fileRef);
+  await linkSignersToContacts(context, draft.signers);
 
   const agreement = { ...draft, ...changes };
   await inviteSigner(

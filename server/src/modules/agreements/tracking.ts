@@ -76,8 +76,8 @@ export async function correctSigner(
     `Signer ${formatIdentity(signer)} corrected to ${formatIdentity(identity)} by ${actor.name}`,
     getClientIp(context),
   );
-  await linkSignersToContacts(context, [correctedSigner]);
   await refreshOriginalReaders(context, agreement.fileRef);
+  await linkSignersToContacts(context, [correctedSigner]);
   if (signer === currentSigner) {
     await inviteSigner(context, agreement, correctedSigner);
   }

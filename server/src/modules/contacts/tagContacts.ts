@@ -2,6 +2,7 @@ import type { ParsedInput } from '@worksprig/core/common';
 import type * as operations from '@worksprig/core/contacts';
 import { and, sql } from 'drizzle-orm';
 import type { WorkspaceContext } from '../../platform/context';
+import { lockAddresses } from './addressRecords';
 import { buildSelectionCondition } from './selection';
 import { contacts } from './tables';
 
@@ -15,6 +16,7 @@ export async function tagContacts(
   const newTags = sql`array(
     select tag from unnest(${contacts.tags} || ${addedTags}) with ordinality as merged(tag, position)
     where tag <> all(${removedTags}) group by tag order by min(position))`;
+  await lockAddresses(context);
   const { rowCount } = await context.db
     .update(contacts)
     .set({ tags: newTags })

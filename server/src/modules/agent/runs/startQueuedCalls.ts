@@ -1,5 +1,6 @@
 import { isRunActive } from '@worksprig/core/agent';
 import type { MemberContext } from '../../../platform/context';
+import { lockCalendar } from '../../calendar';
 import { buildRecordValues } from '../../workspaces';
 import { scheduleApprovalNotice } from '../approvals';
 import { buildFailure, MAX_STEP_COUNT } from '../limits';
@@ -30,12 +31,15 @@ async function proposeWrite(
     proposal.canAutoApprove &&
     !run.hasReadGuestText &&
     (await isAutoApproveEnabled(context));
-  return isAutoApproved
-    ? executeWrite(context, pendingStep, {
-        decidedById: context.workspace.ownerId,
-        isAutoApproved,
-      })
-    : pendingStep;
+  if (!isAutoApproved) {
+    return pendingStep;
+  }
+  // One transaction runs several writes, and the calendar lock must precede the address lock.
+  await lockCalendar(context);
+  return executeWrite(context, pendingStep, {
+    decidedById: context.workspace.ownerId,
+    isAutoApproved,
+  });
 }
 
 async function startCall(

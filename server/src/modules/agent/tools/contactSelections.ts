@@ -8,7 +8,11 @@ import {
 import type { MemberContext } from '../../../platform/context';
 import { ValidationError } from '../../../platform/errors';
 import { runOperation } from '../../../platform/http/execute';
-import { buildSelectionCondition, contacts } from '../../contacts';
+import {
+  buildSelectionCondition,
+  contacts,
+  lockAddresses,
+} from '../../contacts';
 import {
   hasScheduledRule,
   SCHEDULED_AUDIENCE_NOTE,
@@ -41,6 +45,7 @@ async function lockContacts(
   selection: ContactSelection,
 ) {
   const { id, tags, email, firstName, lastName } = contacts;
+  await lockAddresses(context);
   return context.db
     .select({ id, tags, email, firstName, lastName })
     .from(contacts)

@@ -5,7 +5,7 @@ import type { WorkspaceContext } from '../../../platform/context';
 import { ValidationError } from '../../../platform/errors';
 import { parseInput } from '../../../platform/http/input';
 import { getInstant } from '../../../platform/time/clock';
-import { contacts, IS_MAILABLE } from '../../contacts';
+import { contacts, IS_MAILABLE, lockAddresses } from '../../contacts';
 import { setFileReferences } from '../../files';
 import { getSenderIdentity } from '../../workspaces';
 import { resolveAudience, type Audience } from '../audience';
@@ -85,6 +85,8 @@ export async function startCampaign(
   const { id, bodyBlocks } = campaign;
   await assertSendable(context, campaign);
   const audience = await resolveAudience(context, campaign, contactIds);
+  // A contact that was deleted during the insert would violate its foreign key.
+  await lockAddresses(context, 'shared');
   const recipientCount = await insertRecipients(context, id, audience);
   assertHasRecipients(recipientCount);
   await insertLinks(context, campaign);
