@@ -60,7 +60,7 @@ export function BulkActions({ target, onDone }: BulkActionsProps) {
     const isConfirmed = await confirm({
       title: `Delete ${countText}?`,
       message:
-        'Their details, follow-ups and history are erased for good. Anyone who unsubscribed stays unsubscribed.',
+        'Their details, follow-ups and history are erased for good, and upcoming bookings are cancelled. Anyone who unsubscribed stays unsubscribed.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

@@ -35,7 +35,7 @@ export function ContactDetailActions({
     const isConfirmed = await confirm({
       title: `Delete ${name}?`,
       message:
-        'Their details, follow-ups and history are erased for good. If they unsubscribed, they stay unsubscribed.',
+        'Their details, follow-ups and history are erased for good, and upcoming bookings are cancelled. If they unsubscribed, they stay unsubscribed.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });

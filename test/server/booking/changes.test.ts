@@ -1,5 +1,6 @@
 import { bookSlot, cancelBooking, listBookings } from '@worksprig/core/booking';
 import { deleteEvent, listEvents, updateEvent } from '@worksprig/core/calendar';
+import { deleteContact, listContacts } from '@worksprig/core/contacts';
 import { beforeEach, expect, test } from 'vitest';
 import { buildInstants, buildRange, parseCalendar } from '../calendar/support';
 import { extractLink } from '../support/testAccounts';
@@ -246,4 +247,21 @@ test('a cancelled booking has no reminder', async () => {
   await server.setTime('2027-06-13T09:01:00Z');
 
   expect(await countReminders()).toBe(0);
+});
+
+async function deleteGuestContact() {
+  const { items } = await owner.call(listContacts, { q: booking.email });
+  await owner.call(deleteContact, { id: items[0].id });
+}
+
+test('deleting the guest’s contact frees the slot', async () => {
+  await deleteGuestContact();
+
+  expect(await listSlotStarts(guest, page, DATE)).toContain(FIRST_START);
+});
+
+test('deleting the guest’s contact mails a cancellation', async () => {
+  await deleteGuestContact();
+
+  expect((await readLatestInvitation(booking)).method).toBe('CANCEL');
 });

@@ -1,6 +1,12 @@
 import type { ContactSelection } from '@worksprig/core/contacts';
 import { eq, inArray, sql, type SQL } from 'drizzle-orm';
-import { eventContacts, events, saveEventRow } from '../../modules/calendar';
+import { bookings, cancelUpcomingBookings } from '../../modules/booking';
+import {
+  eventContacts,
+  events,
+  lockCalendar,
+  saveEventRow,
+} from '../../modules/calendar';
 import {
   buildSelectionCondition,
   contacts,
@@ -77,6 +83,7 @@ async function deleteMatchingContacts(
   condition: SQL,
 ): Promise<number> {
   const { db, workspace } = context;
+  await lockCalendar(context);
   await lockAddresses(context);
   await insertPendingErasures(context, condition);
   await redactLinkedEvents(context);
@@ -84,6 +91,10 @@ async function deleteMatchingContacts(
     .select({ id: contacts.id })
     .from(contacts)
     .where(condition);
+  await cancelUpcomingBookings(
+    context,
+    inArray(bookings.contactId, contactIds),
+  );
   await db
     .delete(notifications)
     .where(

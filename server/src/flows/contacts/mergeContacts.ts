@@ -4,6 +4,7 @@ import {
   contactFieldsSchema,
   mergeContactFields,
 } from '@worksprig/core/contacts';
+import { lockCalendar } from '../../modules/calendar';
 import {
   getContact,
   lockAddresses,
@@ -23,6 +24,8 @@ export async function mergeContacts(
   context: WorkspaceContext,
   { id, duplicateId }: ParsedInput<typeof operations.mergeContacts>,
 ): Promise<ContactRow> {
+  // `deleteContact` needs both locks, in this order.
+  await lockCalendar(context);
   await lockAddresses(context);
   const fields = mergeContactFields(
     await getContact(context, { id }),

@@ -1,5 +1,5 @@
 import type { BookingRequest } from '@worksprig/core/booking';
-import { eq } from 'drizzle-orm';
+import { and, eq, type SQL } from 'drizzle-orm';
 import type { WorkspaceContext } from '../../platform/context';
 import { matchRecord, matchWorkspace } from '../../platform/database/queries';
 import { ConflictError } from '../../platform/errors';
@@ -193,6 +193,19 @@ export async function cancelEventBookings(
   }
 }
 
+/** Cancels the bookings that match `condition` and are not over. The calendar must be locked. */
+export async function cancelUpcomingBookings(
+  context: WorkspaceContext,
+  condition?: SQL,
+): Promise<void> {
+  for (const booking of await findBookings(
+    context,
+    and(matchView(context, 'upcoming'), condition),
+  )) {
+    await cancelBooking(context, booking);
+  }
+}
+
 /** Deletes every page, then cancels each booking that is not over and tells its guest. */
 export async function closeBookingPages(
   context: WorkspaceContext,
@@ -202,10 +215,5 @@ export async function closeBookingPages(
     .update(bookingPages)
     .set({ active: false, deletedAt: getInstant(context.clock) })
     .where(matchWorkspace(context, bookingPages));
-  for (const booking of await findBookings(
-    context,
-    matchView(context, 'upcoming'),
-  )) {
-    await cancelBooking(context, booking);
-  }
+  await cancelUpcomingBookings(context);
 }

@@ -156,7 +156,9 @@ export const CONTACT_SELECTION_TOOLS = [
       return {
         title: `Delete ${formatCount(contactIds.length, 'contact')}`,
         contactIds,
-        notes: ['Their follow-ups and history are deleted too.'],
+        notes: [
+          'Their follow-ups and history are deleted too, and upcoming bookings are cancelled.',
+        ],
       };
     },
     freeze: (_input, ids) => ({ select: { ids } }),

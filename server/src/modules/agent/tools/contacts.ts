@@ -191,7 +191,9 @@ export const CONTACT_TOOLS = [
         title: `Delete ${getContactName(contact)}`,
         target: buildTarget(contact),
         before: pickFields(contact, ['email', 'phone', 'tags']),
-        notes: ['Their follow-ups and history are deleted too.'],
+        notes: [
+          'Their follow-ups and history are deleted too, and upcoming bookings are cancelled.',
+        ],
       };
     },
     listOperation: listContacts,
