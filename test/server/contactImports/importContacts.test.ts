@@ -287,3 +287,37 @@ describe('consent', () => {
     expect((await readContacts(owner))[0].consent).toBe('unsubscribed');
   });
 });
+
+describe('an export from another workspace', () => {
+  async function importExportedContact(fields) {
+    const otherOwner = await server.createOwner();
+    await createSampleContact(otherOwner, fields);
+    await importCsv((await otherOwner.send(exportContacts)).bytes);
+    return (await readContacts(owner))[0];
+  }
+
+  test('brings its custom fields without a mapping', async () => {
+    const customFields = { 'Shoe size': '39', Category: 'Retail' };
+
+    const contact = await importExportedContact({ customFields, tags: [] });
+
+    expect(contact).toMatchObject({ customFields, tags: [] });
+  });
+
+  test('does not read a custom field as an opt-in', async () => {
+    const contact = await importExportedContact({
+      customFields: { Newsletter: 'yes' },
+    });
+
+    expect(contact.consent).toBe('unknown');
+  });
+
+  test('honours a withdrawal in a further column', async () => {
+    const contact = await importExportedContact({
+      ...OPTED_IN,
+      customFields: { Unsubscribed: 'yes' },
+    });
+
+    expect(contact.consent).toBe('unsubscribed');
+  });
+});

@@ -13,6 +13,7 @@ import { getReadableFile, streamFile, type FileRow } from '../files';
 import { buildRecordValues } from '../workspaces';
 import { readLeadingRows } from './importRows';
 import { inspectText } from './parsing/csvFile';
+import { isContactExport, suggestExportMapping } from './parsing/exportMapping';
 import { detectLayout } from './parsing/layout';
 import { suggestMapping } from './parsing/suggestMapping';
 import { contactImports } from './tables';
@@ -82,11 +83,14 @@ export async function createContactImport(
     throw createFileError('no_rows', 'This file has no rows to import.');
   }
 
+  const suggestion = isContactExport(columns)
+    ? suggestExportMapping(columns, rows)
+    : suggestMapping(columns, rows, await listCustomFieldNames(context));
   const drafts = await context.db
     .insert(contactImports)
     .values({
       ...buildRecordValues(context),
-      ...suggestMapping(columns, rows, await listCustomFieldNames(context)),
+      ...suggestion,
       id,
       fileId,
       fileName: file.name,

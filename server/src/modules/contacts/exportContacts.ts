@@ -36,6 +36,9 @@ const COLUMNS: Record<string, (contact: ContactRow) => string> = {
   createdAt: contact => contact.createdAt,
 };
 
+/** The header of an export starts with these. Custom fields follow. */
+export const EXPORT_COLUMN_NAMES = Object.keys(COLUMNS);
+
 function escapeFormula(cell: string): string {
   return FORMULA_PATTERN.test(cell) ? `'${cell}` : cell;
 }
@@ -56,7 +59,7 @@ async function* generateCsv(
   fieldNames: string[],
 ): AsyncGenerator<string> {
   // Excel reads a file as UTF-8 only after a byte-order mark.
-  yield formatRows([[...Object.keys(COLUMNS), ...fieldNames]], { bom: true });
+  yield formatRows([[...EXPORT_COLUMN_NAMES, ...fieldNames]], { bom: true });
   let cursor: string | undefined;
   do {
     const page = await queryNewestRows(context.db, contacts, condition, {

@@ -5,7 +5,7 @@ export {
   recordBounce,
   unsubscribeAddress,
 } from './consent';
-export { exportContacts } from './exportContacts';
+export { EXPORT_COLUMN_NAMES, exportContacts } from './exportContacts';
 export { contactsModule } from './module';
 export { getContact, listContacts, listCustomFieldNames } from './readContacts';
 export { listFollowUps } from './readFollowUps';
