@@ -1,7 +1,8 @@
-import { getAgentRun } from '@worksprig/core/agent';
+import { cancelAgentRun, getAgentRun } from '@worksprig/core/agent';
 import { listNotifications } from '@worksprig/core/notifications';
 import { updateMember } from '@worksprig/core/workspaces';
 import { expect, test } from 'vitest';
+import { createKeyClient } from '../workspaces/samples';
 import {
   buildTagReply,
   buildToolReply,
@@ -54,4 +55,16 @@ test('an approver is not notified of a run that they cannot see', async () => {
   const { approver } = await createWaitingRun('agreements_list');
 
   expect((await approver.call(listNotifications)).items).toEqual([]);
+});
+
+test('a key cannot reject another member’s card by cancelling its run', async () => {
+  const owner = await createOwner();
+  const member = await server.createMember(owner);
+  const key = await createKeyClient(owner, server);
+  const { id } = await startRun(
+    member,
+    buildTagReply(await createContactIds(member, 1)),
+  );
+
+  expect((await key.send(cancelAgentRun, { id })).status).toBe(404);
 });

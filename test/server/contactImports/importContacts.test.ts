@@ -177,7 +177,12 @@ describe('rows', () => {
     await importCsv((await exporter.send(exportContacts)).bytes, { fill: {} });
 
     expect(await readContacts(owner)).toEqual([
-      { ...contact, id: expect.any(String), createdAt: expect.any(String) },
+      {
+        ...contact,
+        id: expect.any(String),
+        workspaceId: owner.workspace.id,
+        createdAt: expect.any(String),
+      },
     ]);
   });
 });

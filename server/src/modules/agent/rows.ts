@@ -31,7 +31,7 @@ export function matchVisibleRuns(
   context: MemberContext,
   ...conditions: SQL[]
 ): SQL {
-  const { role, canApproveAgent, userId } = context.actor;
+  const { role, canApproveAgent, caller, userId } = context.actor;
   const isVisibleToMember = or(
     eq(agentRuns.userId, userId),
     canApproveAgent ? not(HAS_READ_AGREEMENTS) : undefined,
@@ -40,6 +40,8 @@ export function matchVisibleRuns(
     context,
     agentRuns,
     role === 'owner' ? undefined : isVisibleToMember,
+    // A key has no part in approvals, so it reaches only its creator's runs.
+    caller === 'key' ? eq(agentRuns.userId, userId) : undefined,
     ...conditions,
   );
 }
