@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { createDesign } from '@worksprig/core/designs';
 import { downloadFile, getFileLink } from '@worksprig/core/files';
 import { describe, expect, test } from 'vitest';
 import {
@@ -7,6 +8,7 @@ import {
   setFileReferences,
 } from '../../../server/src/modules/files';
 import { DAY_MS, HOUR_MS } from '../../../server/src/platform/time/clock';
+import { createSampleCampaign } from '../campaigns/samples';
 import { startTestServer } from '../support/testServer';
 import { uploadSampleImage } from './samples';
 
@@ -93,9 +95,14 @@ describe('an image URL', () => {
   test('without a signature works once a public record uses the image', async () => {
     const owner = await server.createOwner();
     const { id } = await uploadSampleImage(owner);
-    await setFileReferences(owner.context, owner.workspace.id, [id], {
-      isPublic: true,
-    });
+    await setFileReferences(
+      owner.context,
+      { type: 'design', id: owner.workspace.id },
+      [id],
+      {
+        isPublic: true,
+      },
+    );
 
     expect(
       (
@@ -123,7 +130,11 @@ test('the sweep deletes only old files that nothing uses', async () => {
   const owner = await server.createOwner();
   await uploadSampleImage(owner);
   const usedFile = await uploadSampleImage(owner);
-  await setFileReferences(owner.context, owner.workspace.id, [usedFile.id]);
+  await setFileReferences(
+    owner.context,
+    { type: 'design', id: owner.workspace.id },
+    [usedFile.id],
+  );
   await server.advanceTime(22 * DAY_MS);
 
   await server.runScheduledJobs();
@@ -133,4 +144,26 @@ test('the sweep deletes only old files that nothing uses', async () => {
       owner.workspace.id,
     ]),
   ).toEqual([{ id: usedFile.id }]);
+});
+
+test('a record keeps its files when a record of another type takes the same id', async () => {
+  const owner = await server.createOwner();
+  const file = await uploadSampleImage(owner);
+  const { id } = await createSampleCampaign(owner, {
+    bodyBlocks: [{ type: 'image', fileId: file.id, alt: '' }],
+  });
+  await owner.call(createDesign, {
+    id,
+    title: 'Poster',
+    kind: 'graphic',
+    width: 400,
+    height: 400,
+  });
+  await server.advanceTime(22 * DAY_MS);
+
+  await server.runScheduledJobs();
+
+  expect(
+    await server.query('select id from files where id = $1', [file.id]),
+  ).toHaveLength(1);
 });

@@ -136,7 +136,10 @@ async function storeCompletedPdf(
     },
     [bytes],
   );
-  await setFileReferences(context, id, [agreement.fileRef, file.id]);
+  await setFileReferences(context, { type: 'agreement', id }, [
+    agreement.fileRef,
+    file.id,
+  ]);
   await updateAgreementRow(context, id, {
     status: 'completed',
     completedAt,

@@ -99,7 +99,9 @@ async function replaceSignersAndFile(
       })),
     );
   }
-  await setFileReferences(context, agreementId, [draft.columns.fileRef]);
+  await setFileReferences(context, { type: 'agreement', id: agreementId }, [
+    draft.columns.fileRef,
+  ]);
   await refreshOriginalReaders(context, draft.columns.fileRef);
 }
 
@@ -153,7 +155,7 @@ export async function deleteAgreement(
         : 'Void this agreement before deleting it.',
     );
   }
-  await setFileReferences(context, id, []);
+  await setFileReferences(context, { type: 'agreement', id }, []);
   await context.db
     .delete(agreements)
     .where(matchRecord(context, agreements, id));

@@ -109,7 +109,9 @@ export async function createAgreementTemplate(
     fields,
     roles,
   });
-  await setFileReferences(context, id, [fileRef]);
+  await setFileReferences(context, { type: 'agreementTemplate', id }, [
+    fileRef,
+  ]);
   await refreshOriginalReaders(context, fileRef);
   return getAgreementTemplate(context, { id });
 }
@@ -124,7 +126,7 @@ export async function deleteAgreementTemplate(
     .returning();
   const { fileRef } = requireRow(rows, 'template');
   await refreshOriginalReaders(context, fileRef);
-  await setFileReferences(context, id, []);
+  await setFileReferences(context, { type: 'agreementTemplate', id }, []);
   return { id };
 }
 

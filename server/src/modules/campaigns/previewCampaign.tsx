@@ -2,7 +2,6 @@ import { listBlockFileIds } from '@worksprig/core/blocks';
 import { applyMergeTags, type MergeContact } from '@worksprig/core/campaigns';
 import type * as operations from '@worksprig/core/campaigns';
 import type { ParsedInput } from '@worksprig/core/common';
-import { v5 as deriveUuid } from 'uuid';
 import type { MemberContext, WorkspaceContext } from '../../platform/context';
 import { buildUnsubscribeHeaders } from '../../platform/mail/EmailLayout';
 import { enqueueMessage } from '../../platform/mail/outbox';
@@ -62,11 +61,6 @@ export async function previewCampaign(
   };
 }
 
-/** The record id that keeps the images of a campaign's latest test mail public. */
-export function getTestMailId(campaignId: string): string {
-  return deriveUuid(`campaign-test:${campaignId}`, deriveUuid.URL);
-}
-
 export async function sendCampaignTest(
   context: MemberContext,
   {
@@ -81,7 +75,7 @@ export async function sendCampaignTest(
   const uniqueMemberIds = new Set(memberIds);
   await setFileReferences(
     context,
-    getTestMailId(id),
+    { type: 'campaignTest', id },
     listBlockFileIds(campaign.bodyBlocks),
     { isPublic: true },
   );

@@ -18,7 +18,6 @@ import { getSegment } from '../contacts';
 import { getImages, setFileReferences } from '../files';
 import { buildRecordValues } from '../workspaces';
 import { findSegment } from './audience';
-import { getTestMailId } from './previewCampaign';
 import {
   buildIncrement,
   getCampaignRow,
@@ -64,7 +63,7 @@ async function linkReferences(
   if (bodyBlocks) {
     const fileIds = listBlockFileIds(bodyBlocks);
     await getImages(context, fileIds);
-    await setFileReferences(context, id, fileIds);
+    await setFileReferences(context, { type: 'campaign', id }, fileIds);
   }
 }
 
@@ -136,7 +135,7 @@ export async function deleteCampaign(
     );
   }
   await context.db.delete(campaigns).where(matchRecord(context, campaigns, id));
-  await setFileReferences(context, id, []);
-  await setFileReferences(context, getTestMailId(id), []);
+  await setFileReferences(context, { type: 'campaign', id }, []);
+  await setFileReferences(context, { type: 'campaignTest', id }, []);
   return { id };
 }

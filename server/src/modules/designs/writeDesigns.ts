@@ -27,7 +27,7 @@ async function prepareSlides(
 ): Promise<Slide[]> {
   const fileIds = listImageLayers(slides).map(layer => layer.props.fileId);
   const images = await getImages(context, fileIds);
-  await setFileReferences(context, designId, fileIds);
+  await setFileReferences(context, { type: 'design', id: designId }, fileIds);
 
   function setAspectRatio(layer: Layer): Layer {
     if (layer.type !== 'image') {
@@ -116,6 +116,6 @@ export async function deleteDesign(
       .returning({ id: designs.id }),
     'design',
   );
-  await setFileReferences(context, id, []);
+  await setFileReferences(context, { type: 'design', id }, []);
   return deleted;
 }

@@ -1,4 +1,6 @@
+import type { RecordType } from '@worksprig/core/common';
 import { and, eq, lt, notExists } from 'drizzle-orm';
+import { v5 as deriveUuid } from 'uuid';
 import type { WorkspaceContext } from '../../platform/context';
 import { matchIds, matchWorkspace } from '../../platform/database/queries';
 import { NotFoundError } from '../../platform/errors';
@@ -9,17 +11,28 @@ import { fileReferences, files } from './tables';
 // Long enough for an offline device to replay an edit that still uses the file.
 const UNUSED_FILE_RETENTION_MS = 21 * DAY_MS;
 
+interface FileOwner {
+  type: RecordType | 'agreementTemplate' | 'campaignTest' | 'siteVersion';
+  id: string;
+}
+
+/** A client may give records of different types the same id, and their references must stay apart. */
+function deriveReferenceId({ type, id }: FileOwner): string {
+  return deriveUuid(`${type}:${id.toLowerCase()}`, deriveUuid.URL);
+}
+
 /**
- * Replaces the set of files that `recordId` uses; pass no `fileIds` when deleting the record.
+ * Replaces the set of files that `owner` uses; pass no `fileIds` when deleting the record.
  * `isPublic` lets anyone fetch the images among them, for a published page or a sent mail.
  */
 export async function setFileReferences(
   context: WorkspaceContext,
-  recordId: string,
+  owner: FileOwner,
   fileIds: readonly string[],
   { isPublic = false } = {},
 ): Promise<void> {
   const { db, clock, workspace } = context;
+  const recordId = deriveReferenceId(owner);
   const uniqueIds = new Set(fileIds);
   const previous = await db
     .delete(fileReferences)

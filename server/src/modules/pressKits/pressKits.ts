@@ -27,7 +27,9 @@ async function referenceImages(
 ): Promise<void> {
   const fileIds = [...kit.logos, ...kit.assets];
   await getImages(context, fileIds);
-  await setFileReferences(context, kit.id, fileIds, { isPublic: kit.isPublic });
+  await setFileReferences(context, { type: 'pressKit', id: kit.id }, fileIds, {
+    isPublic: kit.isPublic,
+  });
 }
 
 export async function listPressKits(
@@ -95,6 +97,6 @@ export async function deletePressKit(
     .where(matchRecord(context, pressKits, id))
     .returning();
   const kit = requireRow(rows, 'press kit');
-  await setFileReferences(context, id, []);
+  await setFileReferences(context, { type: 'pressKit', id }, []);
   return kit;
 }

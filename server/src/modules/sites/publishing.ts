@@ -32,7 +32,11 @@ async function makeLiveImagesPrivate(
 ): Promise<void> {
   const version = await findLiveVersion(context, site);
   if (version) {
-    await setFileReferences(context, version.id, listSiteFileIds(version));
+    await setFileReferences(
+      context,
+      { type: 'siteVersion', id: version.id },
+      listSiteFileIds(version),
+    );
   }
 }
 
@@ -103,7 +107,7 @@ export async function deleteSite(
 ) {
   await lockSite(context, { id });
   await deleteVersions(context, id);
-  await setFileReferences(context, id, []);
+  await setFileReferences(context, { type: 'site', id }, []);
   await context.db.delete(sites).where(matchRecord(context, sites, id));
   siteEvents.emit('change');
   return { id };

@@ -64,9 +64,14 @@ export async function insertVersion(
     })
     .returning();
   const version = requireRow(rows, 'version');
-  await setFileReferences(context, version.id, fileIds, {
-    isPublic: number !== null,
-  });
+  await setFileReferences(
+    context,
+    { type: 'siteVersion', id: version.id },
+    fileIds,
+    {
+      isPublic: number !== null,
+    },
+  );
   return version;
 }
 
@@ -80,7 +85,7 @@ export async function deleteVersions(
     .where(matchVersions(context, siteId, condition))
     .returning({ id: siteVersions.id });
   for (const { id } of deletedVersions) {
-    await setFileReferences(context, id, []);
+    await setFileReferences(context, { type: 'siteVersion', id }, []);
   }
 }
 

@@ -32,7 +32,7 @@ async function referenceDraftImages(
 ): Promise<void> {
   const fileIds = listSiteFileIds(site);
   await getImages(context, fileIds);
-  await setFileReferences(context, site.id, fileIds);
+  await setFileReferences(context, { type: 'site', id: site.id }, fileIds);
 }
 
 export async function updateSiteRow(

@@ -25,7 +25,11 @@ export async function cancelSend(
   for (const table of [campaignRecipients, campaignLinks]) {
     await context.db.delete(table).where(matchCampaign(context, table, id));
   }
-  await setFileReferences(context, id, listBlockFileIds(bodyBlocks));
+  await setFileReferences(
+    context,
+    { type: 'campaign', id },
+    listBlockFileIds(bodyBlocks),
+  );
   await settleCharge(context, campaign, 0);
   await updateCampaignRow(context, id, {
     status,

@@ -90,9 +90,14 @@ export async function startCampaign(
   const recipientCount = await insertRecipients(context, id, audience);
   assertHasRecipients(recipientCount);
   await insertLinks(context, campaign);
-  await setFileReferences(context, id, listBlockFileIds(bodyBlocks), {
-    isPublic: true,
-  });
+  await setFileReferences(
+    context,
+    { type: 'campaign', id },
+    listBlockFileIds(bodyBlocks),
+    {
+      isPublic: true,
+    },
+  );
   await settleCharge(context, campaign, recipientCount);
   await updateCampaignRow(context, id, {
     status: 'sending',
