@@ -4,6 +4,7 @@ import {
   stopCampaign,
 } from '@worksprig/core/campaigns';
 import { describe, expect, test } from 'vitest';
+import { runOperation } from '../../../server/src/platform/http/execute';
 import { HOUR_MS, MINUTE_MS } from '../../../server/src/platform/time/clock';
 import { arrangeSend, startServerWithRelay } from './support/campaignHelpers';
 import { DROP_CONNECTION } from './support/scriptedRelay';
@@ -119,6 +120,30 @@ describe('relay replies', () => {
       notice: expect.stringContaining('six hours'),
     });
     expect(await listCreditChanges()).toEqual([-1, 1]);
+  });
+
+  test('a campaign that no worker takes up for six hours sends nothing', async () => {
+    const { readCampaign } = await arrangeSend(server, 1);
+
+    await runJobsAfter(7 * HOUR_MS);
+
+    expect(relay.acceptedRecipients).toEqual([]);
+    expect(await readCampaign()).toMatchObject({ status: 'draft' });
+  });
+
+  test('a resend more than six hours after the start is not late', async () => {
+    const { owner, id, readCampaign } = await arrangeSend(server, 1);
+    relay.script.data = replyOnCall(1, DROP_CONNECTION);
+    await server.runJobs();
+    await server.advanceTime(7 * HOUR_MS);
+
+    await runOperation(owner.context, resendCampaign, {
+      id,
+      group: 'uncertain',
+    });
+    await server.runJobs();
+
+    expect((await readCampaign()).stats.sent).toBe(1);
   });
 
   test('the sender pauses when the relay defers every recipient', async () => {

@@ -106,6 +106,8 @@ export async function resendCampaign(
   await updateCampaignRow(context, id, {
     ...counts,
     status: 'sending',
+    // With nothing sent yet, the limit on a late start counts from now.
+    ...(campaign.sentCount === 0 && { startedAt: getInstant(context.clock) }),
     stoppedAt: null,
     finishedAt: null,
   });

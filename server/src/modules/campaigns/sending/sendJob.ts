@@ -81,6 +81,21 @@ async function beginRun(
   return campaign;
 }
 
+/** Returns the campaign to draft if an outage has kept every message back for too long. */
+async function cancelIfOverdue(
+  context: WorkspaceContext,
+  campaignId: string,
+): Promise<boolean> {
+  const campaign = await lockCampaign(context, campaignId);
+  const isOverdue =
+    campaign.sentCount + campaign.uncertainCount === 0 &&
+    isTooLate(context, campaign.startedAt);
+  if (isOverdue) {
+    await cancelLateSend(context, campaign);
+  }
+  return isOverdue;
+}
+
 async function findNextDueTime(context: WorkspaceContext, campaignId: string) {
   const { retryAt, status } = campaignRecipients;
   const [row] = await context.db
@@ -119,11 +134,7 @@ async function endRun(
     return;
   }
   const isRelayDown = relayError && acceptedCount === 0;
-  const hasSentNothing = campaign.sentCount + campaign.uncertainCount === 0;
-  if (isRelayDown && hasSentNothing && isTooLate(context, campaign.startedAt)) {
-    await cancelLateSend(context, campaign);
-    return;
-  }
+
   await updateCampaignRow(context, campaignId, {
     runId: null,
     notice: isRelayDown ? describeRelayError(relayError) : null,
@@ -149,6 +160,12 @@ export const sendCampaignJob: Job<z.infer<typeof campaignKeySchema>> =
       const context = await findCampaignContext(jobContext, payload);
       const campaign = context && (await beginRun(context, campaignId, runId));
       if (!context || !campaign) {
+        return;
+      }
+      const isCancelled = await runInTransaction(context, transaction =>
+        cancelIfOverdue(transaction, campaignId),
+      );
+      if (isCancelled) {
         return;
       }
       const result = await sendBatches(context, campaign, runId);
