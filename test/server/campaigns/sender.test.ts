@@ -55,8 +55,8 @@ describe('relay replies', () => {
     const { readCampaign, listCreditChanges } = await arrangeSend(server, 1);
     relay.script.rcptTo = () => '452 4.2.2 Mailbox full';
 
-    for (let attempt = 0; attempt < 8; attempt++) {
-      await runJobsAfter(5 * HOUR_MS);
+    for (const delayMin of [0, 1, 1, 2, 10, 30, 60, 240]) {
+ await runJobsAfter((delayMin + 1) * MINUTE_MS);
     }
 
     expect(await readCampaign()).toMatchObject({
