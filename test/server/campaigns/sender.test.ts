@@ -56,7 +56,7 @@ describe('relay replies', () => {
     relay.script.rcptTo = () => '452 4.2.2 Mailbox full';
 
     for (const delayMin of [0, 1, 1, 2, 10, 30, 60, 240]) {
- await runJobsAfter((delayMin + 1) * MINUTE_MS);
+      await runJobsAfter((delayMin + 1) * MINUTE_MS);
     }
 
     expect(await readCampaign()).toMatchObject({
