@@ -14,7 +14,7 @@ import {
   matchWorkspace,
   requireRow,
 } from '../../platform/database/queries';
-import { NotFoundError } from '../../platform/errors';
+import { NotFoundError, ProblemError } from '../../platform/errors';
 import type { Download } from '../../platform/http/handler';
 import { getInstant } from '../../platform/time/clock';
 import { buildRecordValues } from '../workspaces';
@@ -52,40 +52,62 @@ async function* splitIntoChunks(content: FileContent): AsyncGenerator<Buffer> {
   }
 }
 
-/** Stores a stream, or bytes passed as `[bytes]`. Needs no transaction: a partial file is unreadable. */
-export async function storeFile(
-  context: WorkspaceContext,
-  metadata: FileMetadata,
+async function insertChunks(
+  { db, workspace }: WorkspaceContext,
+  fileId: string,
   content: FileContent,
-): Promise<FileRow> {
-  const { db, workspace } = context;
-  const id = metadata.id ?? generateId();
-  // A retried upload that brings its own id replaces what the interrupted one left.
-  await db
-    .delete(files)
-    .where(and(matchRecord(context, files, id), isNull(files.sha256)));
-  await db.insert(files).values({
-    ...metadata,
-    ...buildRecordValues(context),
-    id,
-    lastUsedAt: getInstant(context.clock),
-  });
-
+): Promise<Pick<FileRow, 'size' | 'sha256'>> {
   const hash = createHash('sha256');
   let size = 0;
   for await (const chunk of splitIntoChunks(content)) {
     await db.insert(fileChunks).values({
       workspaceId: workspace.id,
-      fileId: id,
+      fileId,
       chunkIndex: size / CHUNK_BYTES,
       content: chunk,
     });
     hash.update(chunk);
     size += chunk.length;
   }
+  return { size, sha256: hash.digest('hex') };
+}
+
+/** Stores a stream, or bytes passed as `[bytes]`. Needs no transaction: a partial file is unreadable. */
+export async function storeFile(
+  context: WorkspaceContext,
+  metadata: FileMetadata,
+  content: FileContent,
+): Promise<FileRow> {
+  const { db } = context;
+  const id = metadata.id ?? generateId();
+  const lastUsedAt = getInstant(context.clock);
+  const isPartialFile = and(
+    matchRecord(context, files, id),
+    isNull(files.sha256),
+  );
+  // A retried upload that brings its own id replaces what the interrupted one left.
+  await db.delete(files).where(isPartialFile);
+  await db.insert(files).values({
+    ...metadata,
+    ...buildRecordValues(context),
+    id,
+    lastUsedAt,
+  });
+
+  const { size, sha256 } = await insertChunks(context, id, content).catch(
+    async error => {
+      if (error instanceof ProblemError) {
+        // Refused content is not kept. The time spares a retry that has already replaced the row.
+        await db
+          .delete(files)
+          .where(and(isPartialFile, eq(files.lastUsedAt, lastUsedAt)));
+      }
+      throw error;
+    },
+  );
   const rows = await db
     .update(files)
-    .set({ size, sha256: hash.digest('hex') })
+    .set({ size, sha256 })
     .where(matchRecord(context, files, id))
     .returning();
   return requireRow(rows, 'file');
