@@ -81,7 +81,11 @@ export async function parseMailReport(source: Buffer): Promise<MailReport> {
     skipHtmlToText: true,
     skipTextToHtml: true,
     skipImageLinks: true,
-  });
+  }).catch(() => undefined);
+  // The parser rejects a message past its limits, such as on the size of a header.
+  if (!mail) {
+    return { kind: 'other', quotedText: '' };
+  }
   const quotedText = [
     ...mail.headerLines.map(header => header.line),
     ...mail.attachments.map(part => part.content.toString('latin1')),
