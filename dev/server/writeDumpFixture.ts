@@ -1,4 +1,4 @@
-// `npm run fixture:dump` writes the demo workspace, with its waiting jobs, as the dump of this version.
+// `npm run fixture:dump` writes a reduced demo workspace, with waiting jobs, as the dump of this version.
 import { randomUUID } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import { parseSettings } from '../../server/src/platform/settings';
@@ -6,6 +6,7 @@ import { runEntryPoint } from '../../server/src/platform/startup';
 import { openContext } from '../../server/src/server';
 import { dropDatabase, ensureDatabase } from './databases';
 import { seedDemo } from './demo/seedDemo';
+import { shrinkDemo } from './demo/shrinkDemo';
 import { createDevServices, DEV_ENVIRONMENT } from './devServices';
 import { dumpDatabase } from './dumpDatabase';
 import { startInbox } from './inbox/inbox';
@@ -29,6 +30,7 @@ async function seedDatabase(databaseUrl: string): Promise<void> {
     createDevServices(settings),
   );
   await seedDemo(context);
+  await shrinkDemo(context);
   await stop();
   await inbox.close();
   model.close();
