@@ -5,6 +5,8 @@ import { writeEvictingCaches } from './responseCache';
 import { buildStorageKey, listKeys, listValues, removeKeys } from './storage';
 
 const NAMESPACE = 'edit';
+// Android stores a larger value but cannot read it back, which would fail every read of the queue.
+const MAX_EDIT_BYTES = 2_000_000;
 
 /** The stored form of a queued write. Every later release must be able to read it. */
 export interface QueuedEdit {
@@ -28,6 +30,11 @@ export interface QueuedEdit {
   problem?: Problem;
 }
 
+function countUtf8Bytes(text: string): number {
+  // Each percent escape is one byte.
+  return encodeURI(text).replace(/%../g, '_').length;
+}
+
 export function clearEdits(...scope: string[]): Promise<void> {
   return removeKeys(buildStorageKey(NAMESPACE, ...scope));
 }
@@ -49,8 +56,13 @@ export function createEditRepository(scope: string[]) {
         (first, second) => first.sequenceNumber - second.sequenceNumber,
       );
     },
-    write: (edit: QueuedEdit) =>
-      writeEvictingCaches(buildKey(edit.id), JSON.stringify(edit)),
+    async write(edit: QueuedEdit): Promise<void> {
+      const json = JSON.stringify(edit);
+      if (countUtf8Bytes(json) > MAX_EDIT_BYTES) {
+        throw new Error(`Edit ${edit.id} is larger than MAX_EDIT_BYTES`);
+      }
+      await writeEvictingCaches(buildKey(edit.id), json);
+    },
     remove: (editId: string) => AsyncStorage.removeItem(buildKey(editId)),
   };
 }
