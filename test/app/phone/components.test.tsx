@@ -4,7 +4,7 @@ import DateTimePicker, {
 } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { DateTimeInput } from '../../../phone/DateTimeInput';
 import { IconGlyph } from '../../../phone/IconGlyph';
 import { OptionPicker } from '../../../phone/OptionPicker';
@@ -74,4 +74,29 @@ test('the page preview runs no scripts', () => {
     'javaScriptEnabled',
     false,
   );
+});
+
+describe('a link in the page preview', () => {
+  function requestLoad(url) {
+    renderControl(
+      <PagePreview
+        title="Preview"
+        source={{ uri: 'https://work.example.com/preview' }}
+      />,
+    );
+    return screen
+      .getByLabelText('Preview')
+      .props.onShouldStartLoadWithRequest({ url });
+  }
+
+  test('to the same origin loads in the preview', () => {
+    expect(requestLoad('https://work.example.com/preview/about')).toBe(true);
+  });
+
+  test('to another origin opens in the browser', () => {
+    Linking.openURL.mockResolvedValue();
+
+    expect(requestLoad('https://shop.example.com/')).toBe(false);
+    expect(Linking.openURL).toHaveBeenCalledWith('https://shop.example.com/');
+  });
 });
