@@ -20,7 +20,12 @@ export function getFilePath({ uri }: LocalFile): string {
 }
 
 export function buildFileUri(path: string): string {
-  return `file://${path.split('/').map(encodeURIComponent).join('/')}`;
+  const encodedPath = path.split('/').map(encodeURIComponent).join('/');
+  // Android finds no extension, and so no media type, in a name that has one of these characters.
+  return `file://${encodedPath}`.replace(
+    /[!'*~]/g,
+    character => `%${character.charCodeAt(0).toString(16)}`,
+  );
 }
 
 export async function deletePath(path: string): Promise<void> {

@@ -104,10 +104,10 @@ describe('shareDownload', () => {
   test('opens the downloaded file in the share sheet', async () => {
     mockResponse(200);
 
-    await shareDownload(request, 'Poster #1.pdf');
+    await shareDownload(request, 'Poster #1!.pdf');
 
     expect(Share.open).toHaveBeenCalledWith({
-      url: 'file:///caches/exports/Poster%20%231.pdf',
+      url: 'file:///caches/exports/Poster%20%231%21.pdf',
       failOnCancel: false,
     });
   });
