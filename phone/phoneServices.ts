@@ -1,6 +1,6 @@
 import { createHttpClient } from '@worksprig/core/client';
 import { colorScheme } from 'nativewind';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { getDeviceNameSync } from 'react-native-device-info';
 import { generateId } from '../src/api/generateId';
 import { createMutex } from '../src/services/createMutex';
@@ -10,6 +10,7 @@ import { DateTimeInput } from './DateTimeInput';
 import { pickDocument, pickImage } from './filePickers';
 import { shareDownload, uploadFile } from './fileTransfer';
 import { IconGlyph } from './IconGlyph';
+import { interceptBackButton } from './interceptBackButton';
 import { keepScreenAwake } from './keepScreenAwake';
 import { createKeychainTokenStore } from './keychainTokenStore';
 import { createNetwork } from './network';
@@ -24,6 +25,7 @@ import {
   retainFile,
 } from './retainedFiles';
 import { sharing } from './sharing';
+import { waitForSheetDismissal } from './waitForSheetDismissal';
 
 export function createPhoneServices(serverUrl: string): Services {
   const tokenStore = createKeychainTokenStore(serverUrl);
@@ -46,6 +48,7 @@ export function createPhoneServices(serverUrl: string): Services {
       releaseFile,
       releaseAllFiles,
     },
+    interceptBackButton,
     keepScreenAwake,
     network: createNetwork(serverUrl),
     notifications: createNotifications(),
@@ -53,6 +56,7 @@ export function createPhoneServices(serverUrl: string): Services {
     passkeys,
     runExclusive: createMutex(),
     sharing,
+    waitForSheetDismissal: Platform.select({ ios: waitForSheetDismissal }),
     DateTimeInput,
     IconGlyph,
     OptionPicker,

@@ -10,13 +10,11 @@ import type {
   OperationOutput,
   ResultPage,
 } from '@worksprig/core/common';
-import { createContext, useContext, useMemo } from 'react';
+import { useContext, useMemo } from 'react';
 import type * as z from 'zod';
 import { getPagedQueryKey, getQueryKey } from '../api/queryKeys';
 import { useDataScope } from '../context/DataScopeProvider';
-
-/** False under a screen that another covers. Its queries then pause, and refetch on return. */
-export const IsScreenFocusedContext = createContext(true);
+import { IsScreenFocusedContext } from '../context/IsScreenFocusedContext';
 
 interface CacheOptions {
   /** Set to false for searches and live previews, which are not worth keeping offline. */

@@ -28,6 +28,11 @@ const Tabs = createBottomTabNavigator();
 
 // Each screen draws its own header with `Page`.
 const SCREEN_OPTIONS = { headerShown: false };
+// From iOS 26 a swipe anywhere goes back by default, which would take a drag on a chart or a page.
+const STACK_SCREEN_OPTIONS = {
+  ...SCREEN_OPTIONS,
+  fullScreenGestureEnabled: false,
+};
 
 function renderTabBar(props: BottomTabBarProps) {
   return <TabBar {...props} />;
@@ -110,7 +115,7 @@ export function WorkspaceNavigator({
         {/* Outside the stack, so that a pushed screen does not cover it. */}
         {isWide && <Sidebar activeDestination={activeDestination} />}
         <View role="main" className="flex-1">
-          <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+          <Stack.Navigator screenOptions={STACK_SCREEN_OPTIONS}>
             <Stack.Screen name="Tabs" component={TabNavigator} />
             {STACK_SCREENS.map(({ name, component }) => (
               <Stack.Screen key={name} name={name} component={component} />

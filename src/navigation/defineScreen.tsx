@@ -9,8 +9,8 @@ import {
 import { View } from 'react-native';
 import { CrashBoundary, LoadingRows, Page } from '../components/ui';
 import { PageFrameContext } from '../components/ui/PageFrameContext';
+import { IsScreenFocusedContext } from '../context/IsScreenFocusedContext';
 import { useIsWide } from '../hooks/useIsWide';
-import { IsScreenFocusedContext } from '../hooks/useOperationQuery';
 import { DESTINATIONS, isTabName, type DestinationName } from './destinations';
 import type { RouteName, ScreenProps } from './routeParams';
 

@@ -32,6 +32,8 @@ export interface Services {
   /** Absent on the phone. */
   desktop?: Desktop;
   files: Files;
+  /** Sends Android's Back to `listener` until the returned function is called. Absent in browsers. */
+  interceptBackButton?(listener: () => void): Unsubscribe;
   /** Keeps the screen on until the returned function is called. */
   keepScreenAwake(): Unsubscribe;
   network: Network;
@@ -41,6 +43,8 @@ export interface Services {
   passkeys: Passkeys;
   runExclusive: RunExclusive;
   sharing: Sharing;
+  /** Resolves once a modal that was just closed has left the screen. Present only on iOS. */
+  waitForSheetDismissal?(): Promise<void>;
 
   DateTimeInput: ComponentType<DateTimeInputProps>;
   IconGlyph: ComponentType<IconGlyphProps>;

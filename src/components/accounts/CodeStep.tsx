@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSetRecoilState } from 'recoil';
 import { useServices } from '../../context/ServicesContext';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useForm } from '../../hooks/useForm';
 import { sessionState } from '../../store/session';
 import { getDeviceTimeZone } from '../../utils/dates';
@@ -52,6 +53,7 @@ export function CodeStep({
       }
     },
   });
+  useBackButton(true, onBack);
 
   function resendCode() {
     auth.requestCode(email).then(

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useContactPrefetch } from '../../hooks/contacts/useContactPrefetch';
 import { useContacts } from '../../hooks/contacts/useContacts';
 import { useContactSelection } from '../../hooks/contacts/useContactSelection';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOperationQuery } from '../../hooks/useOperationQuery';
@@ -36,6 +37,7 @@ export function ContactListPane({ selectedId, onOpen }: ListPaneProps) {
   }).data;
   const { target, ...selection } = useContactSelection(filter, contacts);
 
+  useBackButton(target !== undefined, selection.endSelection);
   useContactPrefetch(contacts.hasNextPage === true);
 
   const isFiltered = Object.values(filter).some(Boolean);

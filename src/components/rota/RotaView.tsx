@@ -47,6 +47,8 @@ export function RotaView({
     <ScrollView
       tabIndex={0}
       refreshControl={refreshControl}
+      // Otherwise this view takes the first tap in the Reassign sheet, to close the keyboard.
+      keyboardShouldPersistTaps="handled"
       stickyHeaderIndices={[1]}
       contentContainerClassName="grow gap-1 px-4 pb-6 pt-1"
     >

@@ -9,12 +9,19 @@ import {
 } from '@worksprig/core/sites';
 import { FormikProvider } from 'formik';
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { usePublishSite } from '../../hooks/sites/useSiteActions';
 import { useSiteAutosave } from '../../hooks/sites/useSiteAutosave';
 import { useForm } from '../../hooks/useForm';
 import { useIsWide } from '../../hooks/useIsWide';
-import { Button, Notice, OnlineButton, Page, Text } from '../ui';
+import {
+  Button,
+  KeyboardScrollView,
+  Notice,
+  OnlineButton,
+  Page,
+  Text,
+} from '../ui';
 import { SiteConflictSheet } from './SiteConflictSheet';
 import { SitePreview } from './SitePreview';
 import { describePublishState } from './siteStatus';
@@ -111,12 +118,9 @@ export function SiteEditor({
     >
       <View className="flex-1 flex-row">
         <View className={isWide ? 'w-5/12 max-w-[460px]' : 'flex-1'}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="w-full max-w-2xl gap-4 self-center p-4"
-          >
+          <KeyboardScrollView contentContainerClassName="w-full max-w-2xl gap-4 self-center p-4">
             <FormikProvider value={form}>{children}</FormikProvider>
-          </ScrollView>
+          </KeyboardScrollView>
         </View>
         {isWide && (
           <View className="flex-1 border-l border-line">

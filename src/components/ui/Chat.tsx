@@ -39,6 +39,7 @@ export function ChatThread({
       refreshControl={useRefreshControl(useDataScope().refreshQueries)}
       keyboardShouldPersistTaps="handled"
       onContentSizeChange={followLastMessage}
+      onLayout={followLastMessage}
       contentContainerClassName="grow"
     >
       <View className="w-full max-w-3xl grow gap-3 self-center px-4 py-3">

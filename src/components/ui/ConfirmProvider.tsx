@@ -6,6 +6,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useServices } from '../../context/ServicesContext';
 import { useRequiredContext } from '../../context/useRequiredContext';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
@@ -27,16 +28,22 @@ const HostStackContext = createContext<Confirm[] | undefined>(undefined);
 /** Shows confirmations while it is the most recently mounted host. */
 export function ConfirmHost() {
   const hosts = useRequiredContext(HostStackContext, 'HostStackContext');
+  const { waitForSheetDismissal } = useServices();
   const [request, setRequest] = useState<
     ConfirmOptions & { resolve(isConfirmed: boolean): void }
   >();
 
   useLayoutEffect(() => {
+    let cancelRequest: (() => void) | undefined;
     const confirm: Confirm = options =>
-      new Promise(resolve => setRequest({ ...options, resolve }));
+      new Promise(resolve => {
+        cancelRequest = () => resolve(false);
+        setRequest({ ...options, resolve });
+      });
     hosts.push(confirm);
     return () => {
       hosts.splice(hosts.indexOf(confirm), 1);
+      cancelRequest?.();
     };
   }, [hosts]);
 
@@ -51,8 +58,10 @@ export function ConfirmHost() {
     isDestructive,
     resolve,
   } = request;
-  const closeDialog = (isConfirmed: boolean) => {
+  const closeDialog = async (isConfirmed: boolean) => {
     setRequest(undefined);
+    // The caller may close the sheet below. Closed together with this dialog, it would stay and block every touch.
+    await waitForSheetDismissal?.();
     resolve(isConfirmed);
   };
   return (

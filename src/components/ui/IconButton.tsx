@@ -42,7 +42,7 @@ export function IconButton({
       {isLoading ? <Spinner tone={tone} /> : <Icon name={icon} tone={tone} />}
       {badgeCount > 0 && (
         <View className="absolute -right-1 -top-1 min-h-5 min-w-5 items-center justify-center rounded-full bg-danger-ink px-1">
-          <Text variant="badge" tone="on-action">
+          <Text variant="badge" tone="on-action" maxFontSizeMultiplier={1.2}>
             {badgeCount > 99 ? '99+' : badgeCount}
           </Text>
         </View>

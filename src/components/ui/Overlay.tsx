@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsModalVisible } from '../../hooks/useIsModalVisible';
+import { ToastHost } from './ToastHost';
 
 interface OverlayProps {
   label: string;
@@ -12,6 +14,7 @@ interface OverlayProps {
 /** The modal surface under dialogs and sheets. It is open while mounted. */
 export function Overlay({ label, position, onClose, children }: OverlayProps) {
   const insets = useSafeAreaInsets();
+  const isVisible = useIsModalVisible();
   const isCentered = position === 'center';
   const surfaceStyle = {
     marginTop: insets.top + 24,
@@ -20,6 +23,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps) {
   return (
     // No animation: iOS cannot present a modal while the previous one is still animating out.
     <Modal
+      visible={isVisible}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -41,10 +45,13 @@ export function Overlay({ label, position, onClose, children }: OverlayProps) {
         <View
           className={`w-full shrink border border-line bg-page ${isCentered ? 'mb-6 max-w-lg rounded-xl' : 'rounded-t-2xl'}`}
           style={surfaceStyle}
+          onAccessibilityEscape={onClose}
         >
           {children}
         </View>
       </KeyboardAvoidingView>
+      {/* A modal covers the app's own host. */}
+      <ToastHost position="top" />
     </Modal>
   );
 }

@@ -1,7 +1,8 @@
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDataScope } from '../../context/DataScopeProvider';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { OfflineBanner } from './OfflineBanner';
 import { PageFrameContext } from './PageFrameContext';
 import { PageHeader, type PageHeaderProps } from './PageHeader';
@@ -50,10 +51,9 @@ export function Page({
         {layout === 'fill' ? (
           <View className="flex-1">{children}</View>
         ) : (
-          <ScrollView
+          <KeyboardScrollView
             tabIndex={0}
             refreshControl={refreshControl}
-            keyboardShouldPersistTaps="handled"
             contentContainerClassName="grow"
           >
             <View
@@ -61,7 +61,7 @@ export function Page({
             >
               {children}
             </View>
-          </ScrollView>
+          </KeyboardScrollView>
         )}
         {footer && (
           <View className="border-t border-line">

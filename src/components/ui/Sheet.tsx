@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Fragment, type ComponentType, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { ConfirmHost } from './ConfirmProvider';
 import { IconButton } from './IconButton';
+import { KeyboardScrollView } from './KeyboardScrollView';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
 
@@ -10,11 +11,19 @@ export interface SheetProps {
   title: string;
   onClose(): void;
   footer?: ReactNode;
+  /** Wraps the scroll view, as a gesture root must. */
+  ScrollWrapper?: ComponentType<{ children: ReactNode }>;
   children: ReactNode;
 }
 
 /** A bottom sheet on a phone and a dialog on a wide window. It is open while mounted. */
-export function Sheet({ title, onClose, footer, children }: SheetProps) {
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  ScrollWrapper = Fragment,
+  children,
+}: SheetProps) {
   return (
     <Overlay
       label={title}
@@ -38,12 +47,11 @@ export function Sheet({ title, onClose, footer, children }: SheetProps) {
           onPress={onClose}
         />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-4 px-4 pb-4 pt-1"
-      >
-        {children}
-      </ScrollView>
+      <ScrollWrapper>
+        <KeyboardScrollView contentContainerClassName="gap-4 px-4 pb-4 pt-1">
+          {children}
+        </KeyboardScrollView>
+      </ScrollWrapper>
       {footer && (
         <View className="gap-2 border-t border-line px-4 py-3">{footer}</View>
       )}

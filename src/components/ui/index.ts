@@ -17,6 +17,7 @@ export * from './Grid';
 export * from './Icon';
 export * from './IconButton';
 export * from './Input';
+export * from './KeyboardScrollView';
 export * from './LinkCard';
 export * from './ListRow';
 export * from './LoadingRows';

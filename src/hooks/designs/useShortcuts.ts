@@ -1,7 +1,7 @@
 import { useContext, useEffect, useEffectEvent } from 'react';
+import { IsScreenFocusedContext } from '../../context/IsScreenFocusedContext';
 import { useServices } from '../../context/ServicesContext';
 import type { KeyPress } from '../../services/desktop';
-import { IsScreenFocusedContext } from '../useOperationQuery';
 
 /** Handlers by lower-case key combination, such as `command+shift+z`. */
 export type Shortcuts = Record<string, (() => void) | undefined>;

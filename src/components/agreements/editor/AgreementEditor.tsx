@@ -12,6 +12,7 @@ import {
   type DraftFormOptions,
 } from '../../../hooks/agreements/useDraftForm';
 import { useAction } from '../../../hooks/useAction';
+import { useBackButton } from '../../../hooks/useBackButton';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { Button, Notice, OnlineButton, Page, QueryView } from '../../ui';
 import { SaveTemplateSheet } from '../SaveTemplateSheet';
@@ -61,6 +62,8 @@ export function AgreementEditor(options: DraftFormOptions) {
     missingContent
       ? setIsErrorShown(true)
       : openStep(step === 'signers' ? 'fields' : 'review');
+  useBackButton(step !== 'signers', () => runIfValid(openPreviousStep));
+
   const startTemplate = useAction(async () => {
     setTemplateSource(await saveDraft(form.values));
     form.resetForm({ values: form.values });

@@ -4,7 +4,7 @@ import {
   type Point,
   type Stroke,
 } from '@worksprig/core/agreements';
-import { useRef, useState } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import {
   Gesture,
@@ -24,6 +24,18 @@ function clampOffset(offset: number, maximum: number): number {
   return Number(Math.min(Math.max(offset, 0), maximum).toFixed(1));
 }
 
+const GESTURE_ROOT_STYLE = { flexShrink: 1 };
+
+/** On Android a sheet needs its own gesture root, and a scroll view outside that root cancels a vertical stroke. */
+export function SignatureGestureRoot({ children }: { children: ReactNode }) {
+  return (
+    <GestureHandlerRootView style={GESTURE_ROOT_STYLE}>
+      {children}
+    </GestureHandlerRootView>
+  );
+}
+
+/** Place it in a sheet whose `ScrollWrapper` is `SignatureGestureRoot`. */
 export function SignaturePad({ strokes, onChange }: SignaturePadProps) {
   const padSize = useRef({ width: Infinity, height: Infinity });
   // Gesture events can arrive faster than renders, so the stroke in progress lives in a ref.
@@ -58,41 +70,38 @@ export function SignaturePad({ strokes, onChange }: SignaturePadProps) {
 
   return (
     <View className="h-48 overflow-hidden rounded-lg border border-outline bg-white">
-      {/* A sheet is a separate window on Android, so it needs its own gesture root. */}
-      <GestureHandlerRootView>
-        <GestureDetector gesture={drawGesture}>
-          <View
-            accessible
-            role="img"
-            aria-label="Signature pad"
-            collapsable={false}
-            className="flex-1 web:cursor-crosshair"
-            onLayout={({ nativeEvent }) => {
-              padSize.current = nativeEvent.layout;
-            }}
-          >
-            <View className="pointer-events-none flex-1">
-              <Svg width="100%" height="100%">
-                <Line
-                  x1="6%"
-                  x2="94%"
-                  y1="76%"
-                  y2="76%"
-                  stroke={THEME_COLORS.light.outline}
-                />
-                <Path
-                  d={buildStrokePath(strokes) + activePath}
-                  fill="none"
-                  stroke={INK_COLOR}
-                  strokeWidth={2.5}
-                  strokeLinecap="round"
-                  strokeLinejoin="round"
-                />
-              </Svg>
-            </View>
+      <GestureDetector gesture={drawGesture}>
+        <View
+          accessible
+          role="img"
+          aria-label="Signature pad"
+          collapsable={false}
+          className="flex-1 web:cursor-crosshair"
+          onLayout={({ nativeEvent }) => {
+            padSize.current = nativeEvent.layout;
+          }}
+        >
+          <View className="pointer-events-none flex-1">
+            <Svg width="100%" height="100%">
+              <Line
+                x1="6%"
+                x2="94%"
+                y1="76%"
+                y2="76%"
+                stroke={THEME_COLORS.light.outline}
+              />
+              <Path
+                d={buildStrokePath(strokes) + activePath}
+                fill="none"
+                stroke={INK_COLOR}
+                strokeWidth={2.5}
+                strokeLinecap="round"
+                strokeLinejoin="round"
+              />
+            </Svg>
           </View>
-        </GestureDetector>
-      </GestureHandlerRootView>
+        </View>
+      </GestureDetector>
     </View>
   );
 }

@@ -14,6 +14,7 @@ import { useForm } from '../../../hooks/useForm';
 import { useFormField } from '../../../hooks/useFormField';
 import { Checkbox, FormSheet, showToast, Text, TextField } from '../../ui';
 import { SignatureField } from './SignatureField';
+import { SignatureGestureRoot } from './SignaturePad';
 
 interface SigningSheetProps {
   signer: Signer;
@@ -74,6 +75,7 @@ export function SigningSheet({
       title={`Sign as ${signer.name}`}
       submitLabel="Sign document"
       operation={signAgreement}
+      ScrollWrapper={SignatureGestureRoot}
       onClose={onClose}
     >
       {inputFields.map(field => {

@@ -9,11 +9,11 @@ import {
 import { joinDetails, validateInput } from '@worksprig/core/common';
 import { FormikProvider } from 'formik';
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useCampaignAutosave } from '../../../hooks/campaigns/useCampaignAutosave';
 import { useForm } from '../../../hooks/useForm';
 import { useIsWide } from '../../../hooks/useIsWide';
-import { Button, OnlineButton, Page, Text } from '../../ui';
+import { Button, KeyboardScrollView, OnlineButton, Page, Text } from '../../ui';
 import { STATUS_BADGES } from '../campaignLabels';
 import { MailPreview } from '../preview/MailPreview';
 import { SendSheet } from '../send/SendSheet';
@@ -97,14 +97,11 @@ export function CampaignEditor({ campaign, onDone }: CampaignEditorProps) {
     >
       <View className="flex-1 flex-row">
         <View className="flex-1">
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="w-full max-w-2xl gap-4 self-center p-4"
-          >
+          <KeyboardScrollView contentContainerClassName="w-full max-w-2xl gap-4 self-center p-4">
             <FormikProvider value={form}>
               <CampaignFormFields />
             </FormikProvider>
-          </ScrollView>
+          </KeyboardScrollView>
         </View>
         {isWide && (
           <View className="flex-1 border-l border-line p-4">

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../../../context/ServicesContext';
 import type { DesignEditor } from '../../../hooks/designs/useDesignEditor';
 import { useShortcuts } from '../../../hooks/designs/useShortcuts';
+import { useIsModalVisible } from '../../../hooks/useIsModalVisible';
 import { Badge, IconButton } from '../../ui';
 import { FittedSlidePicture } from '../scene/SlidePicture';
 
@@ -15,6 +16,7 @@ export function Presentation({
   onClose(): void;
 }) {
   const { desktop, keepScreenAwake } = useServices();
+  const isVisible = useIsModalVisible();
   const insets = useSafeAreaInsets();
   const { slide, slides, slideIndex, slideSize, dispatch } = editor;
   const showSlide = (index: number) =>
@@ -42,6 +44,7 @@ export function Presentation({
 
   return (
     <Modal
+      visible={isVisible}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label="Presentation"

@@ -5,12 +5,12 @@ import {
 } from '@worksprig/core/designs';
 import { useContext, useMemo, useState } from 'react';
 import { View } from 'react-native';
+import { IsScreenFocusedContext } from '../../../context/IsScreenFocusedContext';
 import {
   useSaveRecovery,
   type SaveRecoveryOptions,
 } from '../../../hooks/designs/useSaveRecovery';
 import { useAction } from '../../../hooks/useAction';
-import { IsScreenFocusedContext } from '../../../hooks/useOperationQuery';
 import { formatDateTime } from '../../../utils/dates';
 import { Button, Notice } from '../../ui';
 import {

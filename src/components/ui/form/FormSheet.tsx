@@ -15,6 +15,7 @@ export function FormSheet<Values extends FormikValues>({
   form,
   title,
   onClose,
+  ScrollWrapper,
   children,
   ...submitProps
 }: FormSheetProps<Values>) {
@@ -31,6 +32,7 @@ export function FormSheet<Values extends FormikValues>({
       <Sheet
         title={title}
         onClose={requestClose}
+        ScrollWrapper={ScrollWrapper}
         footer={<SubmitButton {...submitProps} />}
       >
         {children}
