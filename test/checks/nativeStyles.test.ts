@@ -5,6 +5,9 @@ import { expect, test } from 'vitest';
 
 const requireModule = createRequire(import.meta.url);
 
+// These are also class names, but the source uses them as React Native style values.
+const STYLE_VALUES = ['tabular-nums'];
+
 /** Lists the classes that Tailwind generates for `platform` from the source, and the style sheet. */
 function compileClasses(platform) {
   const css = execFileSync('npx', ['tailwindcss', '--input', 'global.css'], {
@@ -37,7 +40,15 @@ function listClassNameWords() {
   return new Set(
     strings
       .flatMap(text => text.split(/[\s"'`]+/))
-      .filter(word => word.includes('-')),
+      .filter(word => word.includes('-') && !STYLE_VALUES.includes(word)),
+  );
+}
+
+/** Autoprefixer adds prefixed copies of some properties, which native ignores without harm. */
+function isCompiled(rule) {
+  return (
+    rule !== undefined &&
+    (rule.warnings ?? []).every(({ property }) => property?.startsWith('-moz-'))
   );
 }
 
@@ -59,7 +70,5 @@ test('every class in use compiles for native, unless it is marked web:', () => {
   );
 
   expect(usedClasses).toContain('bg-surface');
-  expect(
-    usedClasses.filter(name => !rules[name] || rules[name].warnings?.length),
-  ).toEqual([]);
+  expect(usedClasses.filter(name => !isCompiled(rules[name]))).toEqual([]);
 });
