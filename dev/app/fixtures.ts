@@ -1,6 +1,6 @@
 import type { User } from '@worksprig/core/accounts';
 import type { Contact } from '@worksprig/core/contacts';
-import type { Workspace } from '@worksprig/core/workspaces';
+import type { Member, Workspace } from '@worksprig/core/workspaces';
 import type { AuthClient } from '../../src/api/clients';
 import { CAMPAIGN_FIXTURES } from './campaignFixtures';
 import type { Fixtures } from './fixtureClient';
@@ -31,6 +31,14 @@ export const FIXTURE_WORKSPACE: Workspace = {
   createdAt,
 };
 
+export const FIXTURE_MEMBER: Member = {
+  ...FIXTURE_USER,
+  workspaceId: FIXTURE_WORKSPACE.id,
+  userId: FIXTURE_USER.id,
+  role: 'owner',
+  canApproveAgent: true,
+};
+
 export const FIXTURE_CONTACT: Contact = {
   id: '00000000-0000-4000-8000-000000000003',
   email: 'zoe@example.com',
@@ -56,11 +64,7 @@ export const FIXTURES: Fixtures = {
   health_get: { status: 'ok', queueAgeSeconds: 0 },
   me_get: FIXTURE_USER,
   workspaces_list: buildFixturePage(FIXTURE_WORKSPACE),
-  members_list: buildFixturePage({
-    ...FIXTURE_USER,
-    role: 'owner',
-    canApproveAgent: true,
-  }),
+  members_list: buildFixturePage(FIXTURE_MEMBER),
   ...TEAM_FIXTURES,
   credits_get: { balance: FIXTURE_WORKSPACE.creditBalance },
   agent_get: { isAvailable: true, autoApprove: false, currentRunId: null },

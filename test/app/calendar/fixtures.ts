@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { FIXTURE_USER } from '../../../dev/app/fixtures';
+import { FIXTURE_USER, FIXTURE_WORKSPACE } from '../../../dev/app/fixtures';
 import { getLocalInstant } from '../../../src/utils/calendarDates';
 
 export const MONDAY = '2097-06-17';
@@ -28,6 +28,7 @@ export function buildEvent(fields = {}) {
     notes: '',
     source: 'manual',
     organizerId: FIXTURE_USER.id,
+    workspaceId: FIXTURE_WORKSPACE.id,
     attendeeIds: [],
     contactCount: 0,
     contactId: null,

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { FIXTURE_CONTACT } from '../../../dev/app/fixtures';
+import { FIXTURE_CONTACT, FIXTURE_WORKSPACE } from '../../../dev/app/fixtures';
 import { enterText, pressButton, renderApp } from '../support/renderApp';
 
 const { id, createdAt } = FIXTURE_CONTACT;
@@ -11,7 +11,12 @@ const fixtures = {
     rules.length === 0
       ? { total: 10, mailable: 8 }
       : { total: 4, mailable: 3, sample: [FIXTURE_CONTACT] },
-  segments_create: input => ({ ...input, id, createdAt }),
+  segments_create: input => ({
+    ...input,
+    id,
+    workspaceId: FIXTURE_WORKSPACE.id,
+    createdAt,
+  }),
 };
 
 async function pickOption(label, value) {

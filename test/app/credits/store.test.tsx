@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { ApiError } from '@worksprig/core/client';
-import { buildFixturePage } from '../../../dev/app/fixtures';
+import { buildFixturePage, FIXTURE_WORKSPACE } from '../../../dev/app/fixtures';
 import { createInstantBilling } from '../../../dev/app/instantBilling';
 import { pressButton, renderApp } from '../support/renderApp';
 import { MEMBER_FIXTURES } from '../workspaces/fixtures';
@@ -101,6 +101,7 @@ test('with no vendor the store says how to get credits', async () => {
 test('the ledger names a reason in words', async () => {
   const entry = {
     id: 'entry',
+    workspaceId: FIXTURE_WORKSPACE.id,
     delta: -2,
     reason: 'ai_coach',
     description: 'Weekly review',

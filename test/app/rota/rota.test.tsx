@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildFixturePage, FIXTURE_USER } from '../../../dev/app/fixtures';
+import { buildFixturePage, FIXTURE_MEMBER } from '../../../dev/app/fixtures';
 import { addDays, getLocalInstant } from '../../../src/utils/calendarDates';
 import {
   buildId,
@@ -9,8 +9,14 @@ import {
 } from '../calendar/fixtures';
 import { pressButton, renderApp } from '../support/renderApp';
 
-const OWNER = { ...FIXTURE_USER, role: 'owner', canApproveAgent: true };
-const SAM = { ...OWNER, id: buildId(100), name: 'Sam Okafor', role: 'member' };
+const OWNER = FIXTURE_MEMBER;
+const SAM = {
+  ...OWNER,
+  id: buildId(100),
+  userId: buildId(100),
+  name: 'Sam Okafor',
+  role: 'member',
+};
 const ROTA_PATH = `calendar?view=rota&date=${MONDAY}`;
 const NEW_SHIFT_PATH = `shifts/new?date=${MONDAY}&memberId=${SAM.id}&rotaName=Cleaning`;
 

@@ -1,11 +1,14 @@
 import {
   buildFixturePage,
+  FIXTURE_MEMBER,
   FIXTURE_USER,
   FIXTURE_WORKSPACE,
 } from '../../../dev/app/fixtures';
 
 export const COLLEAGUE = {
   id: '00000000-0000-4000-8000-0000000000a1',
+  workspaceId: FIXTURE_WORKSPACE.id,
+  userId: '00000000-0000-4000-8000-0000000000a1',
   name: 'Sam Okafor',
   email: 'sam@riverside.example',
   role: 'member',
@@ -32,6 +35,6 @@ export const MEMBER_FIXTURES = {
   }),
   members_list: buildFixturePage(
     { ...COLLEAGUE, role: 'owner' },
-    { ...FIXTURE_USER, role: 'member', canApproveAgent: false },
+    { ...FIXTURE_MEMBER, role: 'member', canApproveAgent: false },
   ),
 };
