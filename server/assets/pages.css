@@ -158,6 +158,7 @@ a {
   color: var(--on-action);
   font: inherit;
   font-weight: 600;
+  text-align: center;
   text-decoration: none;
   cursor: pointer;
 }

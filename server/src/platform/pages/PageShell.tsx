@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+const PRODUCT_NAME = 'Worksprig';
+
 interface PageShellProps {
   title: string;
   /** The business that the guest is dealing with. */
@@ -16,7 +18,7 @@ interface PageShellProps {
 
 export function PageShell({
   title,
-  businessName = 'Worksprig',
+  businessName = PRODUCT_NAME,
   description,
   stylesheets = [],
   script,
@@ -43,9 +45,13 @@ export function PageShell({
       </head>
       <body className={isWide ? 'wide' : undefined}>
         <header className="business">
-          <span className="initial" aria-hidden="true">
-            {initial?.toUpperCase()}
-          </span>
+          {businessName === PRODUCT_NAME ? (
+            <img src="/assets/sprig.svg" alt="" width="40" height="40" />
+          ) : (
+            <span className="initial" aria-hidden="true">
+              {initial?.toUpperCase()}
+            </span>
+          )}
           {businessName}
         </header>
         <main>{children}</main>
