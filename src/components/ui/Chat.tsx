@@ -111,8 +111,11 @@ export function ChatComposer({
           value={value}
           onChangeText={onChange}
           onSubmitEditing={() => canSend && onSend()}
+          multiline
+          // Makes Enter send. react-native-web does not read `submitBehavior`.
+          blurOnSubmit
           enterKeyHint="send"
-          className="min-h-11 min-w-0 flex-1 rounded-lg bg-raised px-3 py-2 font-regular text-[16px] text-ink"
+          className="max-h-32 min-h-11 min-w-0 flex-1 rounded-lg bg-raised px-3 pb-3 pt-3 font-regular text-[16px] text-ink web:[field-sizing:content]"
         />
         <IconButton
           icon="arrow-up"
