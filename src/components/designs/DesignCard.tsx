@@ -38,10 +38,10 @@ export function DesignCard({
           )}
         </View>
         <View className={`py-2.5 pl-3 ${action ? 'pr-10' : 'pr-3'}`}>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="label" numberOfLines={2}>
             {title}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1}>
+          <Text variant="caption" tone="muted" numberOfLines={2}>
             {subtitle}
           </Text>
         </View>

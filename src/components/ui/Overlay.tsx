@@ -40,7 +40,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps) {
           aria-hidden
           tabIndex={-1}
           onPress={onClose}
-          className="absolute inset-0 bg-black/50"
+          className="absolute inset-0 bg-black/50 web:focus-visible:outline-none"
         />
         <View
           className={`w-full shrink border border-line bg-page ${isCentered ? 'mb-6 max-w-lg rounded-xl' : 'rounded-t-2xl'}`}

@@ -89,6 +89,8 @@ export function PagedList<Item extends { id: string }>({
   return (
     <FlashList
       key={columnCount}
+      // Lets the keyboard scroll a list whose rows are not buttons.
+      tabIndex={0}
       data={items}
       numColumns={columnCount}
       keyExtractor={item => item.id}
