@@ -83,3 +83,27 @@ test('the browser’s Back button asks before discarding a form', async ({
 
   await expect(getField(page, 'First name')).toHaveValue('Ben');
 });
+
+test('an empty list on a wide window has no detail pane', async ({ page }) => {
+  const owner = await server.createOwner();
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+
+  await signInAs(page, owner.user.email, 'contacts');
+
+  await expect(getText(page, 'No contacts yet')).toBeVisible();
+  await expect(getText(page, 'No contact selected')).toBeHidden();
+});
+
+test('a list that is not in the sidebar has Back on a wide window', async ({
+  page,
+}) => {
+  const { email } = await createOwnerWithContact();
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await signInAs(page, email, 'contacts');
+  await getButton(page, 'Mailing lists').click();
+  await expect(getText(page, 'No mailing lists yet')).toBeVisible();
+
+  await getButton(page, 'Back').click();
+
+  await expect(getText(page, 'Ada Byron')).toBeVisible();
+});
