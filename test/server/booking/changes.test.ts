@@ -1,4 +1,9 @@
-import { bookSlot, cancelBooking, listBookings } from '@worksprig/core/booking';
+import {
+  bookSlot,
+  cancelBooking,
+  listBookings,
+  updateBookingPage,
+} from '@worksprig/core/booking';
 import { deleteEvent, listEvents, updateEvent } from '@worksprig/core/calendar';
 import { deleteContact, listContacts } from '@worksprig/core/contacts';
 import { beforeEach, expect, test } from 'vitest';
@@ -264,4 +269,15 @@ test('deleting the guest’s contact mails a cancellation', async () => {
   await deleteGuestContact();
 
   expect((await readLatestInvitation(booking)).method).toBe('CANCEL');
+});
+
+test('a booked slot stays taken after the page gets another host', async () => {
+  const member = await server.createMember(owner);
+
+  await owner.call(updateBookingPage, { id: page.id, hostId: member.user.id });
+
+  expect(await listSlotStarts(guest, page, DATE)).toEqual([
+    SECOND_START,
+    THIRD_START,
+  ]);
 });

@@ -1,13 +1,9 @@
 import type { SlotRange } from '@worksprig/core/booking';
 import type { TimeRange } from '@worksprig/core/calendar';
-import { and, count, eq, gt, lt } from 'drizzle-orm';
+import { and, count, eq, gte, lt } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { ConflictError, ValidationError } from '../../platform/errors';
-import {
-  formatInstant,
-  getInstant,
-  MINUTE_MS,
-} from '../../platform/time/clock';
+import { formatInstant, MINUTE_MS } from '../../platform/time/clock';
 import {
   addDays,
   countDaysBetween,
@@ -34,26 +30,40 @@ export function getLastBookableDate(
   return addDays(getLocalDate(clock.now(), page.timeZone), page.horizonDays);
 }
 
-async function listJoinableEventIds(
-  { db, clock }: Context,
+async function listBookedEvents(
+  { db }: Context,
   page: BookingPageRow,
+  range: { start: string; end: string },
 ) {
-  if (page.capacity === 1) {
-    return [];
-  }
   const rows = await db
-    .select({ eventId: bookings.eventId })
+    .select({
+      eventId: bookings.eventId,
+      start: bookings.start,
+      end: bookings.end,
+      guestCount: count(),
+    })
     .from(bookings)
     .where(
       and(
         eq(bookings.workspaceId, page.workspaceId),
         eq(bookings.pageId, page.id),
-        gt(bookings.start, getInstant(clock)),
+        gte(bookings.start, range.start),
+        lt(bookings.start, range.end),
       ),
     )
-    .groupBy(bookings.eventId)
-    .having(lt(count(), page.capacity));
-  return rows.map(row => row.eventId);
+    .groupBy(bookings.eventId, bookings.start, bookings.end);
+  return rows.flatMap(({ eventId, start, end, guestCount }) =>
+    eventId
+      ? [
+          {
+            eventId,
+            startMs: Date.parse(start),
+            endMs: Date.parse(end),
+            hasFreeSeat: guestCount < page.capacity,
+          },
+        ]
+      : [],
+  );
 }
 
 /** The slots that start on the dates `from` to `to`. `ignoredEventId` is an event about to be moved. */
@@ -83,19 +93,31 @@ export async function findSlots(
     return [];
   }
   const bufferMs = page.bufferMin * MINUTE_MS;
-  const busyTimes = await listBusyTimes(
+  const busyRange = {
+    start: formatInstant(firstOpening.startMs - bufferMs),
+    end: formatInstant(lastOpening.endMs + bufferMs),
+  };
+  const hostEvents = await listBusyTimes(
     context,
     { workspaceId: page.workspaceId, userId: page.hostId },
-    {
-      start: formatInstant(firstOpening.startMs - bufferMs),
-      end: formatInstant(lastOpening.endMs + bufferMs),
-    },
+    busyRange,
   );
+  const bookedEvents = await listBookedEvents(context, page, busyRange);
+  const hostEventIds = new Set(hostEvents.map(({ eventId }) => eventId));
+  // A booking made under an earlier host stays on that host's calendar, and keeps its seat.
+  const busyTimes = [
+    ...hostEvents,
+    ...bookedEvents.filter(({ eventId }) => !hostEventIds.has(eventId)),
+  ].sort((first, second) => first.startMs - second.startMs);
   return layOutSlots(
     page,
     openings,
     busyTimes.filter(({ eventId }) => eventId !== ignoredEventId),
-    new Set(await listJoinableEventIds(context, page)),
+    new Set(
+      bookedEvents
+        .filter(event => event.hasFreeSeat)
+        .map(event => event.eventId),
+    ),
   )
     .filter(({ startMs }) => range.startMs <= startMs && startMs < range.endMs)
     .map(({ startMs, endMs, eventId }) => ({
