@@ -88,7 +88,7 @@ export function useAutosave<
   usePreventRemove(!isSaved, async ({ data }) => {
     // A first failure is shown on the screen. Leaving again then asks to discard.
     const canLeave =
-      error || !fields
+      error || !fields || !isOnline
         ? await confirm(DISCARD_CONFIRMATION)
         : await saveChanges();
     if (canLeave) {
