@@ -22,6 +22,10 @@ module.exports = {
       rules: { '@typescript-eslint/no-explicit-any': 'error' },
     },
     {
+      files: ['server/src/platform/time/zones.ts'],
+      rules: { 'no-restricted-imports': 'off' },
+    },
+    {
       // These render HTML, not React Native views.
       files: ['server/**/*.tsx', 'dev/server/**/*.tsx'],
       rules: { 'react-native/no-inline-styles': 'off' },

@@ -1,7 +1,10 @@
-const DAY_MS = 86_400_000;
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc.js';
+
+dayjs.extend(utc);
 
 function getDayNumber(date: string): number {
-  return Date.parse(date) / DAY_MS;
+  return dayjs.utc(date).diff(dayjs.utc(0), 'day');
 }
 
 /**

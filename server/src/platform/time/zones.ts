@@ -1,7 +1,16 @@
+import dayjs from 'dayjs';
+import timezone from 'dayjs/plugin/timezone.js';
+import utc from 'dayjs/plugin/utc.js';
 import { LRUCache } from 'lru-cache';
-import { DAY_MS, formatInstant, MINUTE_MS, SECOND_MS } from './clock';
+import { DAY_MS, formatInstant, MINUTE_MS } from './clock';
 
-// All time zone arithmetic. It reads only Intl, so the process's own zone has no effect.
+// All time zone arithmetic. Only offsets are taken from dayjs: its wall-clock fields are wrong
+// around the clock changes of the process's own zone.
+
+dayjs.extend(utc);
+dayjs.extend(timezone);
+
+const offsetMinutesByKey = new LRUCache<string, number>({ max: 20_000 });
 
 const formatters = new LRUCache<string, Intl.DateTimeFormat>({
   max: 500,
@@ -21,12 +30,12 @@ export function formatInZone(
 }
 
 export function getZoneOffsetMs(epochMs: number, timeZone: string): number {
-  const text = formatInZone(epochMs, timeZone, { timeZoneName: 'longOffset' });
-  const [, sign, hours = 0, minutes = 0, seconds = 0] =
-    /GMT(\D)(\d+):(\d+)(?::(\d+))?/.exec(text) ?? [];
-  const offsetMs =
-    (Number(hours) * 3600 + Number(minutes) * 60 + Number(seconds)) * SECOND_MS;
-  return sign === '+' || offsetMs === 0 ? offsetMs : -offsetMs;
+  // dayjs's conversion is slow, and callers repeat the same day boundaries.
+  const key = `${timeZone} ${Math.floor(epochMs / MINUTE_MS)}`;
+  const offsetMinutes =
+    offsetMinutesByKey.get(key) ?? dayjs(epochMs).tz(timeZone).utcOffset();
+  offsetMinutesByKey.set(key, offsetMinutes);
+  return offsetMinutes * MINUTE_MS;
 }
 
 /** The wall-clock date (`YYYY-MM-DD`) and minutes after midnight at an instant. */
