@@ -102,7 +102,7 @@ test('an incomplete block stops the review and says what it lacks', async () => 
 
   expect(await screen.findByText('Give the button a link.')).toBeOnTheScreen();
   expect(
-    screen.getByText('Not ready to send. Give the button a link.'),
+    screen.getByText('Not ready to send. Give the button a label.'),
   ).toBeOnTheScreen();
   expect(screen.queryByText('Recipients')).toBeNull();
 });
