@@ -58,7 +58,7 @@ export function ProfileCard() {
           <Text variant="heading" numberOfLines={2}>
             {getUserName(user)}
           </Text>
-          <Text variant="small" tone="muted" numberOfLines={2}>
+          <Text variant="small" tone="muted" numberOfLines={1}>
             {user.email}
           </Text>
         </View>
