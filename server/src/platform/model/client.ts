@@ -1,3 +1,4 @@
+import { addAbortListener } from 'node:events';
 import OpenAI, { APIError } from 'openai';
 import type { Context } from '../context';
 import type { Settings } from '../settings';
@@ -26,8 +27,6 @@ export function assertModelConfigured(settings: Settings): void {
 }
 
 function createClient(settings: Settings, signal: AbortSignal): OpenAI {
-  // Without a `baseURL`, the library would default to its vendor's host.
-  assertModelConfigured(settings);
   const headers = {
     Accept: 'application/json',
     'Content-Type': 'application/json',
@@ -42,7 +41,7 @@ function createClient(settings: Settings, signal: AbortSignal): OpenAI {
     logLevel: 'off',
     // The library's headers are replaced, because it derives some from OPENAI_* variables.
     fetch: (url, init) =>
-      fetch(url, { ...init, headers, signal, redirect: 'error' }),
+      fetch(url, { ...init, headers, signal, redirect: 'manual' }),
   });
 }
 
@@ -64,15 +63,18 @@ export async function requestCompletion(
   { settings, logger }: Pick<Context, 'settings' | 'logger'>,
   { messages, tools, maxAnswerTokens, signal }: ModelRequest,
 ): Promise<ModelReply> {
-  const timeoutSignal = AbortSignal.timeout(
+  // Without a `baseURL`, the library would default to its vendor's host.
+  assertModelConfigured(settings);
+  // On Node 20, signals from AbortSignal.timeout and .any can be garbage-collected before they fire.
+  const controller = new AbortController();
+  const abortRequest = () => controller.abort();
+  const timer = setTimeout(
+    abortRequest,
     settings.MODEL_TIMEOUT_SECONDS * SECOND_MS,
   );
-  const client = createClient(
-    settings,
-    signal ? AbortSignal.any([signal, timeoutSignal]) : timeoutSignal,
-  );
-  const body = await client.chat.completions
-    .create({
+  const abortListener = signal && addAbortListener(signal, abortRequest);
+  const body = await createClient(settings, controller.signal)
+    .chat.completions.create({
       model: settings.MODEL_NAME,
       messages,
       tools: tools?.length ? tools : undefined,
@@ -82,9 +84,13 @@ export async function requestCompletion(
     .catch((error: unknown) => {
       signal?.throwIfAborted();
       logger.warn({ error }, 'Model request failed');
-      throw timeoutSignal.aborted
+      throw controller.signal.aborted
         ? new ModelError('model_timeout')
         : convertRequestError(error);
+    })
+    .finally(() => {
+      clearTimeout(timer);
+      abortListener?.[Symbol.dispose]();
     });
   return parseReply(body);
 }
