@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import {
   CHROMIUM_LAUNCH_OPTIONS,
@@ -7,7 +8,7 @@ import {
 export default defineConfig({
   testDir: 'test/e2e',
   globalSetup: './test/e2e/support/globalSetup.ts',
-  workers: 2,
+  workers: Math.min(availableParallelism(), 3),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

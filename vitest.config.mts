@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 function defineProject(name: string, options: object = {}) {
@@ -17,7 +18,8 @@ const globalSetup = ['test/server/support/globalSetup.ts'];
 
 export default defineConfig({
   test: {
-    maxWorkers: 2,
+    // More test servers at once could exceed PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(availableParallelism(), 3),
     projects: [
       defineProject('core', { isolate: false }),
       // Test files share loaded modules, but each has its own server and database.

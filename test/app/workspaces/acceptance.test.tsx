@@ -38,7 +38,7 @@ test('acceptance check 11: revoking a key reaches the server and shows as revoke
   });
 
   await pressButton('Revoke Website');
-  await pressButton('Revoke “Website”?', 'Revoke');
+  await pressButton('Revoke');
 
   expect(await screen.findByText('Revoked')).toBeOnTheScreen();
 });

@@ -56,7 +56,7 @@ test('signing out ends the sign-in', async () => {
   const { services } = await renderApp('settings');
 
   await pressButton('Sign out');
-  await pressButton('Sign out?', 'Sign out');
+  await pressButton('Sign out');
 
   expect(services.auth.signOut).toHaveBeenCalled();
 });
