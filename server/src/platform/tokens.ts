@@ -3,8 +3,11 @@ import {
   createDecipheriv,
   createHash,
   createHmac,
+  createSecretKey,
   randomBytes,
+  type KeyObject,
 } from 'node:crypto';
+import { LRUCache } from 'lru-cache';
 import type * as z from 'zod';
 
 const CIPHER = 'aes-256-gcm';
@@ -20,8 +23,16 @@ export function hashToken(token: string): string {
   return createHash('sha256').update(token).digest('hex');
 }
 
-function deriveKey(secret: string, purpose: string): Buffer {
-  return createHmac('sha256', secret).update(purpose).digest();
+// A campaign encrypts one token for each recipient, and every request decrypts one.
+const derivedKeys = new LRUCache<string, KeyObject>({ max: 100 });
+
+function deriveKey(secret: string, purpose: string): KeyObject {
+  const cacheKey = `${purpose}\0${secret}`;
+  const key =
+    derivedKeys.get(cacheKey) ??
+    createSecretKey(createHmac('sha256', secret).update(purpose).digest());
+  derivedKeys.set(cacheKey, key);
+  return key;
 }
 
 export function signText(

@@ -22,6 +22,8 @@ const BOUNDARY = '=_alternative';
 const SOFT_LINE_BREAK = '=\r\n';
 // One short of the limit of RFC 2045, which leaves room for a soft line break.
 const LINE_LENGTH = 75;
+const FULL_LINE_PATTERN = new RegExp(`.{${LINE_LENGTH}}(?=.)`, 'gy');
+const UNESCAPED_TEXT_PATTERN = /^[\w:/.-]*$/;
 
 export type MessageBuilder = (
   recipientId: string,
@@ -29,6 +31,10 @@ export type MessageBuilder = (
 ) => BulkMessage;
 
 function encodeBodyText(text: string): string {
+  // Tokens and links need no escapes, and they are most of what differs by recipient.
+  if (UNESCAPED_TEXT_PATTERN.test(text)) {
+    return text.replace(FULL_LINE_PATTERN, `$&${SOFT_LINE_BREAK}`);
+  }
   return quotedPrintable.wrap(
     quotedPrintable.encode(text.replace(/\r\n?|\n/g, '\r\n')),
     LINE_LENGTH,
