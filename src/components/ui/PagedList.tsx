@@ -95,7 +95,7 @@ export function PagedList<Item extends { id: string }>({
       numColumns={columnCount}
       keyExtractor={item => item.id}
       renderItem={({ item, index }) => (
-        <View className={`grow ${cellClassName}`}>
+        <View className={`grow web:contain-content ${cellClassName}`}>
           {renderRow(item, index)}
         </View>
       )}
@@ -111,6 +111,8 @@ export function PagedList<Item extends { id: string }>({
       maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
+      // The web default is twice this, and every mounted row is measured on each scroll step.
+      drawDistance={250}
       refreshControl={refreshControl}
       keyboardShouldPersistTaps="handled"
     />
