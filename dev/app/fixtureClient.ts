@@ -40,7 +40,7 @@ function createForcedError(failure: ForcedFailure, current: unknown): Error {
 export function createFixtureClient(fixtures: Fixtures) {
   let forcedFailure: ForcedFailure | undefined;
 
-  async function call<O extends Operation>(
+  async function callOperation<O extends Operation>(
     operation: O,
     input: OperationInput<O>,
   ): Promise<OperationOutput<O>> {
@@ -69,7 +69,7 @@ export function createFixtureClient(fixtures: Fixtures) {
 
   return {
     serverUrl: 'https://fixtures.example',
-    call,
+    call: callOperation,
     /** Makes every write fail, until called with no `failure`. */
     forceFailure(failure?: ForcedFailure) {
       forcedFailure = failure;

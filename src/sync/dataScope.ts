@@ -54,7 +54,7 @@ export function createDataScope(
   let isStopped = false;
   const queryClient = new QueryClient({
     defaultOptions: {
-      // The HTTP client retries, and `read` serves the cache while offline.
+      // The HTTP client retries, and `readOperation` serves the cache while offline.
       queries: {
         networkMode: 'always',
         retry: false,
@@ -114,7 +114,7 @@ export function createDataScope(
   }
 
   /** Reads from the server, and from the cache when the server is unreachable. */
-  async function read<O extends Operation>(
+  async function readOperation<O extends Operation>(
     operation: O,
     input: OperationInput<O>,
   ): Promise<OperationOutput<O>> {
@@ -166,7 +166,7 @@ export function createDataScope(
     refreshQueries,
   });
 
-  function start(): () => void {
+  function startSync(): () => void {
     isStopped = false;
     const stopFunctions = [
       // `refetchOnReconnect` skips a query that is still reading from the cache.
@@ -181,7 +181,15 @@ export function createDataScope(
     };
   }
 
-  return { queryClient, cache, editQueue, call, read, refreshQueries, start };
+  return {
+    queryClient,
+    cache,
+    editQueue,
+    call,
+    read: readOperation,
+    refreshQueries,
+    start: startSync,
+  };
 }
 
 export type DataScope = ReturnType<typeof createDataScope>;

@@ -90,7 +90,10 @@ export function createEditQueue({
       }
       if (!(await replayEdit(edit))) {
         retryTimer = isRunning
-          ? setTimeout(replay, getBackoffMs(failureCount++, RETRY_DELAY_MS))
+          ? setTimeout(
+              replayQueue,
+              getBackoffMs(failureCount++, RETRY_DELAY_MS),
+            )
           : undefined;
         return;
       }
@@ -113,7 +116,7 @@ export function createEditQueue({
     }
   }
 
-  async function replay(): Promise<void> {
+  async function replayQueue(): Promise<void> {
     await runExclusive('edit-replay', replayEdits).catch(
       crashReporter.recordError,
     );
@@ -122,7 +125,7 @@ export function createEditQueue({
 
   return {
     getState: () => state,
-    replay,
+    replay: replayQueue,
 
     subscribe(listener: () => void): () => void {
       listeners.add(listener);
@@ -132,7 +135,7 @@ export function createEditQueue({
     /** Resolves once the edit is stored. A rejection by the server parks it. */
     async enqueue<O extends Operation>(newEdit: NewEdit<O>): Promise<void> {
       await store.append(newEdit, { mayMerge: true });
-      replay();
+      replayQueue();
     },
 
     /** For forms: a prompt rejection is thrown instead of parked, since the form still holds the input. */
@@ -143,12 +146,12 @@ export function createEditQueue({
       const { id } = await store.append(newEdit, { mayMerge: false });
       await new Promise<void>(resolve => {
         const timer = setTimeout(resolve, SUBMIT_TIMEOUT_MS);
-        replay().then(() => resolve(clearTimeout(timer)));
+        replayQueue().then(() => resolve(clearTimeout(timer)));
       });
       const edit = state.pendingEdits.find(candidate => candidate.id === id);
       if (edit?.problem) {
         await store.remove(candidate => candidate.id === id);
-        replay();
+        replayQueue();
         throw new ApiError(edit.problem);
       }
       return edit ? 'queued' : 'sent';
@@ -159,19 +162,19 @@ export function createEditQueue({
       inputChanges?: QueuedEdit['input'],
     ): Promise<void> {
       await store.unpark(editId, inputChanges);
-      await replay();
+      await replayQueue();
     },
 
     async discardEdits(
       predicate: (edit: QueuedEdit) => boolean,
     ): Promise<void> {
       await releaseUploads(await store.remove(predicate));
-      replay();
+      replayQueue();
     },
 
     start(): () => void {
       const reloadAndReplay = () =>
-        store.reload().then(replay, crashReporter.recordError);
+        store.reload().then(replayQueue, crashReporter.recordError);
       const stopFunctions = [
         onlineManager.subscribe(reloadAndReplay),
         focusManager.subscribe(reloadAndReplay),

@@ -112,7 +112,6 @@ export const agentRunSchema = agentRunSummarySchema.extend({
 });
 
 export type AgentRun = z.infer<typeof agentRunSchema>;
-export type AgentRunSummary = z.infer<typeof agentRunSummarySchema>;
 export type AgentStep = z.infer<typeof agentStepSchema>;
 export type NamedLink = z.infer<typeof namedLinkSchema>;
 export type RunFailure = NonNullable<AgentRun['failure']>;

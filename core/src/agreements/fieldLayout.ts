@@ -19,7 +19,7 @@ const DEFAULT_FIELD_SIZES: Record<FieldKind, Size> = {
 const MIN_FIELD_SIDE = 12;
 const FIELD_GAP = 10;
 
-function clamp(value: number, minimum: number, maximum: number): number {
+function clampValue(value: number, minimum: number, maximum: number): number {
   return Math.min(Math.max(value, minimum), maximum);
 }
 
@@ -38,8 +38,8 @@ export function moveBox(
   deltaY: number,
 ): FieldBox {
   return {
-    x: clamp(x + deltaX, 0, 1 - w),
-    y: clamp(y + deltaY, 0, 1 - h),
+    x: clampValue(x + deltaX, 0, 1 - w),
+    y: clampValue(y + deltaY, 0, 1 - h),
     w,
     h,
   };
@@ -55,8 +55,8 @@ export function resizeBox(
   return {
     x,
     y,
-    w: clamp(w + deltaX, MIN_FIELD_SIDE / page.width, 1 - x),
-    h: clamp(h + deltaY, MIN_FIELD_SIDE / page.height, 1 - y),
+    w: clampValue(w + deltaX, MIN_FIELD_SIDE / page.width, 1 - x),
+    h: clampValue(h + deltaY, MIN_FIELD_SIDE / page.height, 1 - y),
   };
 }
 

@@ -127,7 +127,7 @@ export function createHttpClient({
     await pendingRefresh;
   }
 
-  async function call<O extends Operation>(
+  async function callOperation<O extends Operation>(
     operation: O,
     input: OperationInput<O>,
     callOptions: CallOptions = {},
@@ -157,12 +157,12 @@ export function createHttpClient({
 
   const auth = {
     async requestCode(email: string): Promise<void> {
-      await call(requestSignInCode, { email });
+      await callOperation(requestSignInCode, { email });
     },
     async signIn(
       credentials: OperationInput<typeof verifySignIn>,
     ): Promise<User> {
-      const newGrant = await call(verifySignIn, credentials);
+      const newGrant = await callOperation(verifySignIn, credentials);
       await storeGrant(newGrant);
       return newGrant.user;
     },
@@ -177,5 +177,5 @@ export function createHttpClient({
     },
   };
 
-  return { api: { serverUrl, call }, auth };
+  return { api: { serverUrl, call: callOperation }, auth };
 }

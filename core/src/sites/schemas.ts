@@ -133,10 +133,8 @@ export const enquirySchema = z.object({
 });
 
 export type Site = z.infer<typeof siteSchema>;
-export type SiteSummary = z.infer<typeof siteSummarySchema>;
 export type SiteContent = z.infer<typeof siteContentSchema>;
 export type SiteFields = z.infer<typeof siteFieldsSchema>;
 export type SitePage = z.infer<typeof sitePageSchema>;
-export type SiteVersion = z.infer<typeof siteVersionSchema>;
 export type SiteStats = z.infer<typeof siteStatsSchema>;
 export type Enquiry = z.infer<typeof enquirySchema>;

@@ -23,7 +23,7 @@ export function startGuide({
   const advanceButton = getElement('#advance');
   const skipButton = getElement('#skip');
   let currentField: PageField | undefined;
-  let runAction = advance;
+  let runAction = advanceToNextField;
 
   function showStep(
     title: string,
@@ -37,7 +37,7 @@ export function startGuide({
     runAction = action;
   }
 
-  function advance() {
+  function advanceToNextField() {
     const field = fields.find(({ value, isSkipped }) => !value && !isSkipped);
     currentField?.element.classList.remove('current');
     currentField = field;
@@ -60,13 +60,13 @@ export function startGuide({
     if (currentField) {
       currentField.isSkipped = true;
     }
-    advance();
+    advanceToNextField();
   });
   showStep(
     'Read, then sign',
     fields.length === 1 ? '1 field for you' : `${fields.length} fields for you`,
     'Start',
-    advance,
+    advanceToNextField,
   );
-  return advance;
+  return advanceToNextField;
 }

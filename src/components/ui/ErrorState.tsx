@@ -30,7 +30,7 @@ export function ErrorState({
   error: unknown;
   onRetry(): void;
 }) {
-  function retry() {
+  function retryRequest() {
     // Without this, a retry while offline would only read the cache again.
     onlineManager.setOnline(true);
     onRetry();
@@ -42,7 +42,7 @@ export function ErrorState({
         label="Retry"
         variant="secondary"
         icon="refresh"
-        onPress={retry}
+        onPress={retryRequest}
       />
     </EmptyState>
   );

@@ -8,7 +8,7 @@ export function useRefreshControl(
   const { action } = useThemeColors();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  function refresh() {
+  function handleRefresh() {
     setIsRefreshing(true);
     onRefresh?.().finally(() => setIsRefreshing(false));
   }
@@ -17,7 +17,7 @@ export function useRefreshControl(
     onRefresh && (
       <RefreshControl
         refreshing={isRefreshing}
-        onRefresh={refresh}
+        onRefresh={handleRefresh}
         tintColor={action}
         colors={[action]}
       />

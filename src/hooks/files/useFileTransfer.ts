@@ -11,7 +11,7 @@ export function useUpload() {
   const { files } = useServices();
   const [progress, setProgress] = useState<number>();
 
-  function upload(file: LocalFile): Promise<StoredFile> {
+  function uploadLocalFile(file: LocalFile): Promise<StoredFile> {
     setProgress(0);
     return call(
       uploadFile,
@@ -20,7 +20,7 @@ export function useUpload() {
     ).finally(() => setProgress(undefined));
   }
 
-  return { upload, progress };
+  return { upload: uploadLocalFile, progress };
 }
 
 /** Sends the response of a GET download operation to the share sheet, or saves it in a browser. */

@@ -10,7 +10,7 @@ export function useAccountExport() {
   const shareDownload = useShareDownload();
   const [isPending, setIsPending] = useState(false);
 
-  async function download() {
+  async function downloadExport() {
     setIsPending(true);
     try {
       await shareDownload(
@@ -24,5 +24,5 @@ export function useAccountExport() {
       setIsPending(false);
     }
   }
-  return { download, isPending };
+  return { download: downloadExport, isPending };
 }

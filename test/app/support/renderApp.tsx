@@ -38,7 +38,7 @@ export async function renderApp(
   const devices = createDeviceFakes({ isConnected });
   const receivedCalls = [];
 
-  async function call(operation, input, options) {
+  async function callOperation(operation, input, options) {
     if (!devices.network.isConnected()) {
       throw new NetworkError();
     }
@@ -48,7 +48,7 @@ export async function renderApp(
 
   const services = {
     ...devices,
-    api: { ...client, call },
+    api: { ...client, call: callOperation },
     auth: createAuthFake(FIXTURE_USER),
     ...serviceOverrides,
   };

@@ -41,13 +41,13 @@ export async function arrangeLoadWorkspace(server) {
   return { owner, segmentId, page, slotStarts };
 }
 
-function defineActions({ segmentId, page, slotStarts }, call) {
+function defineActions({ segmentId, page, slotStarts }, callOperation) {
   return {
     events: {
       intervalMs: 20,
       maxCount: 3000,
       run: index =>
-        call(createEvent, {
+        callOperation(createEvent, {
           title: `Load ${index}`,
           start: '2097-06-17T08:00:00.000Z',
           end: '2097-06-17T09:00:00.000Z',
@@ -57,18 +57,21 @@ function defineActions({ segmentId, page, slotStarts }, call) {
       intervalMs: 700,
       maxCount: 150,
       run: index =>
-        call(bookSlot, buildBookingInput(page, slotStarts.at(-1 - index))),
+        callOperation(
+          bookSlot,
+          buildBookingInput(page, slotStarts.at(-1 - index)),
+        ),
     },
     coachAnswers: {
       intervalMs: 200,
       maxCount: 400,
-      run: index => call(askCoach, { text: `How was week ${index}?` }),
+      run: index => callOperation(askCoach, { text: `How was week ${index}?` }),
     },
     agentRuns: {
       intervalMs: 3000,
       maxCount: 40,
       run: () =>
-        call(createAgentRun, {
+        callOperation(createAgentRun, {
           prompt: 'How many contacts do I have?',
           previousRunId: null,
         }),
@@ -77,13 +80,13 @@ function defineActions({ segmentId, page, slotStarts }, call) {
       intervalMs: 6000,
       maxCount: 12,
       async run(index) {
-        const { id } = await call(createCampaign, {
+        const { id } = await callOperation(createCampaign, {
           subject: `Campaign ${index}`,
           senderName: 'Olivia',
           segmentId,
           bodyBlocks: [{ type: 'text', text: 'Hello' }],
         });
-        return call(sendCampaign, { id });
+        return callOperation(sendCampaign, { id });
       },
     },
     imports: {
@@ -94,13 +97,15 @@ function defineActions({ segmentId, page, slotStarts }, call) {
           { length: IMPORT_ROW_COUNT },
           (_, rowIndex) => `import${index}.${rowIndex}@example.com`,
         );
-        const file = await call(
+        const file = await callOperation(
           uploadFile,
           {},
           buildFileForm('list.csv', ['email', ...rows].join('\n')),
         );
-        const { id } = await call(createContactImport, { fileId: file.id });
-        return call(startContactImport, {
+        const { id } = await callOperation(createContactImport, {
+          fileId: file.id,
+        });
+        return callOperation(startContactImport, {
           id,
           fill: { consentSource: 'Customer list' },
         });
@@ -117,7 +122,7 @@ export function startMixedLoad(workspace, webUrls) {
   let isStopped = false;
   let requestCount = 0;
 
-  async function call(operation, input, body) {
+  async function callOperation(operation, input, body) {
     const headers = {
       ...workspace.owner.headers,
       'Idempotency-Key': randomUUID(),
@@ -154,7 +159,7 @@ export function startMixedLoad(workspace, webUrls) {
     return [kind, ids.filter(Boolean).sort()];
   }
 
-  const actions = Object.entries(defineActions(workspace, call)).map(
+  const actions = Object.entries(defineActions(workspace, callOperation)).map(
     repeatAction,
   );
   const settled = Promise.allSettled(actions);

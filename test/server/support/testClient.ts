@@ -9,7 +9,7 @@ export function generateEmail(localPart = 'user') {
 /** An HTTP client without retries. It follows no redirect. */
 export function createTestClient(serverUrl, defaultHeaders = {}) {
   /** `body` is sent as JSON when it is a plain object, and unchanged otherwise. */
-  async function request(method, url, { body, headers } = {}) {
+  async function sendRequest(method, url, { body, headers } = {}) {
     const isJson = body?.constructor === Object;
     const response = await fetch(new URL(url, serverUrl), {
       method,
@@ -34,21 +34,34 @@ export function createTestClient(serverUrl, defaultHeaders = {}) {
   }
 
   /** Returns the response, whatever its status. */
-  function send(operation, input = {}, options = {}) {
+  function sendOperation(operation, input = {}, options = {}) {
     const { method, url, body } = buildRequest(serverUrl, operation, input);
-    return request(method, url, { ...options, body: options.body ?? body });
+    return sendRequest(method, url, { ...options, body: options.body ?? body });
   }
 
   /** Returns the output, or throws an `ApiError`. */
-  async function call(operation, input = {}, options = {}) {
-    return parseResponse(operation, await send(operation, input, options));
+  async function callOperation(operation, input = {}, options = {}) {
+    return parseResponse(
+      operation,
+      await sendOperation(operation, input, options),
+    );
   }
 
-  function upload(fileName, content) {
-    return call(uploadFile, {}, { body: buildFileForm(fileName, content) });
+  function uploadContent(fileName, content) {
+    return callOperation(
+      uploadFile,
+      {},
+      { body: buildFileForm(fileName, content) },
+    );
   }
 
-  return { headers: defaultHeaders, request, send, call, upload };
+  return {
+    headers: defaultHeaders,
+    request: sendRequest,
+    send: sendOperation,
+    call: callOperation,
+    upload: uploadContent,
+  };
 }
 
 export function buildFileForm(fileName, content) {
